@@ -1,0 +1,3 @@
+import brand from '../brand.json' with { type: 'json' };
+
+export { brand };

@@ -1,0 +1,3 @@
+export * from './geography';
+export * from './routes';
+export * from './schemas';

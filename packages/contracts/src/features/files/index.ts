@@ -1,0 +1,3 @@
+export * from './file-rules';
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,35 @@
+import { features } from './features';
+import { createHttpServer } from './http/create-http-server';
+import { startJobRunner } from './jobs/job-runner';
+import { exitWithError } from './operator-error';
+import type { Services } from './services';
+
+export interface Server {
+  url: string;
+  /** Finishes the running requests and jobs, then closes every connection. */
+  stopServer(): Promise<void>;
+}
+
+/** Starts the HTTP server and the job runner on a migrated database. */
+export async function createServer(services: Services): Promise<Server> {
+  const httpServer = await createHttpServer(services, features);
+  const url = await httpServer.listen({ host: services.config.host, port: services.config.port });
+  const jobRunner = await startJobRunner(services, features);
+  return {
+    url,
+    async stopServer() {
+      await Promise.all([httpServer.close(), jobRunner.stop()]);
+      await services.database.destroy();
+    },
+  };
+}
+
+export function stopOnSignal(server: Server): void {
+  const signalReceived = new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  signalReceived
+    .then(() => server.stopServer())
+    .then(() => process.exit(0))
+    .catch(exitWithError);
+}

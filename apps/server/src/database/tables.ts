@@ -1,0 +1,19 @@
+import type { AuditTables } from '../features/audit/tables';
+import type { AuthTables } from '../features/auth/tables';
+import type { BranchesTables } from '../features/branches/tables';
+import type { CommunesTables } from '../features/communes/tables';
+import type { FilesTables } from '../features/files/tables';
+import type { NotificationsTables } from '../features/notifications/tables';
+import type { ProfileTables } from '../features/profile/tables';
+import type { IdempotencyTables } from './idempotency';
+
+export interface Tables
+  extends
+    AuditTables,
+    AuthTables,
+    BranchesTables,
+    CommunesTables,
+    FilesTables,
+    NotificationsTables,
+    ProfileTables,
+    IdempotencyTables {}

@@ -1,0 +1,50 @@
+import { apiRoutes } from '@relais/contracts';
+
+import type { Feature } from '../../feature';
+import { implementRoute } from '../../http/implement-route';
+import { sendMailJob } from '../../mail/enqueue-mail';
+import { correctEmail } from './correct-email';
+import { createAdministratorCommand } from './create-administrator-command';
+import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
+import { getUser } from './get-user';
+import { refreshTokens } from './refresh-tokens';
+import { registerLinkPages } from './register-link-pages';
+import { requestPasswordReset } from './request-password-reset';
+import { resendVerificationEmail } from './resend-verification-email';
+import { resetPassword } from './reset-password';
+import { signIn } from './sign-in';
+import { signOut } from './sign-out';
+import { signUp } from './sign-up';
+import { updateLocale } from './update-locale';
+import { verifyEmail } from './verify-email';
+
+export const authFeature: Feature = {
+  routeHandlers: [
+    implementRoute(apiRoutes.signUp, ({ services, body }) => signUp(services, body)),
+    implementRoute(apiRoutes.signIn, ({ services, body }) => signIn(services, body)),
+    implementRoute(apiRoutes.refreshTokens, ({ services, body }) =>
+      refreshTokens(services, body.refreshToken),
+    ),
+    implementRoute(apiRoutes.signOut, ({ services, body }) => signOut(services, body.refreshToken)),
+    implementRoute(apiRoutes.getMe, ({ services, user }) => getUser(services.database, user.id)),
+    implementRoute(apiRoutes.updateLocale, ({ services, user, body }) =>
+      updateLocale(services, user.id, body.locale),
+    ),
+    implementRoute(apiRoutes.verifyEmail, ({ services, user, body }) =>
+      verifyEmail(services, { userId: user.id, code: body.code }),
+    ),
+    implementRoute(apiRoutes.resendVerificationEmail, ({ services, user }) =>
+      resendVerificationEmail(services, user.id),
+    ),
+    implementRoute(apiRoutes.correctEmail, ({ services, user, body }) =>
+      correctEmail(services, user.id, body),
+    ),
+    implementRoute(apiRoutes.requestPasswordReset, ({ services, body }) =>
+      requestPasswordReset(services, body.email),
+    ),
+    implementRoute(apiRoutes.resetPassword, ({ services, body }) => resetPassword(services, body)),
+  ],
+  jobs: [sendMailJob, deleteExpiredCredentialsJob],
+  commands: [createAdministratorCommand],
+  registerEndpoints: registerLinkPages,
+};

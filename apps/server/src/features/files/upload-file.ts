@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+
+import { FILE_RULES, type FilePurpose, type StoredFile } from '@relais/contracts';
+import type { FastifyRequest } from 'fastify';
+
+import { claimRequestId } from '../../database/idempotency';
+import { ForbiddenError } from '../../http/errors';
+import type { Services } from '../../services';
+import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { inspectUpload } from './inspect-upload';
+import { readMultipartFile } from './read-multipart-file';
+import { STORED_FILE_COLUMNS, storeFile } from './store-file';
+
+interface Upload {
+  id: string;
+  purpose: FilePurpose;
+  fileName?: string;
+}
+
+export async function uploadFile(
+  services: Services,
+  user: AuthenticatedUser,
+  { id, purpose, fileName }: Upload,
+  request: FastifyRequest,
+): Promise<StoredFile> {
+  const { isStaffOnly, maxSizeBytes } = FILE_RULES[purpose];
+  if (isStaffOnly && user.role !== 'staff') {
+    throw new ForbiddenError(
+      'forbidden',
+      `purpose ${purpose} needs role staff; user has role ${user.role}`,
+    );
+  }
+  const part = await readMultipartFile(request, maxSizeBytes);
+  const uploadIdentity = {
+    id,
+    purpose,
+    contentHash: createHash('sha256').update(part.content).digest('hex'),
+  };
+  const fileContent = await inspectUpload(purpose, fileName ?? part.fileName, part.content);
+
+  return services.database.transaction().execute(async (transaction) => {
+    if ((await claimRequestId(transaction, user.id, 'File', uploadIdentity)) === 'repeated') {
+      return transaction
+        .selectFrom('files')
+        .select(STORED_FILE_COLUMNS)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+    }
+    return storeFile(services, transaction, { ...fileContent, id, purpose, uploaderId: user.id });
+  });
+}

@@ -1,0 +1,46 @@
+import { pino, type Logger } from 'pino';
+
+import type { Config } from './config';
+import { createDatabase, type Database } from './database/create-database';
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface MailSender {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+/** Stores bytes under generated keys. Callers encrypt the content. */
+export interface FileStorage {
+  /** Fails if `storageKey` exists. */
+  writeFile(storageKey: string, content: Buffer): Promise<void>;
+  readFile(storageKey: string): Promise<Buffer>;
+  /** Succeeds if `storageKey` does not exist. */
+  deleteFile(storageKey: string): Promise<void>;
+}
+
+/** The outside effects that an entry point hands in. */
+export interface Adapters {
+  clock: Clock;
+  mailSender: MailSender;
+  fileStorage: FileStorage;
+}
+
+export interface Services extends Adapters {
+  config: Config;
+  database: Database;
+  logger: Logger;
+}
+
+export function createServices(config: Config, adapters: Adapters): Services {
+  const logger = pino({ level: config.logLevel });
+  return { ...adapters, config, logger, database: createDatabase(config, logger) };
+}

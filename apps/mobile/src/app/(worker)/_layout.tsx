@@ -1,0 +1,3 @@
+export { WorkerLayout as default } from '../../navigation/worker-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

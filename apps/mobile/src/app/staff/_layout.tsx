@@ -1,0 +1,3 @@
+export { StaffLayout as default } from '../../navigation/staff/staff-layout';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,103 @@
+import { normalizeSearchText } from '@relais/contracts';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Option } from '../controls/segmented-control';
+import { ListRow } from '../display/list-row';
+import { SearchField } from '../fields/search-field';
+import { Column } from '../primitives/box';
+import { Icon } from '../primitives/icon';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { BottomSheet } from './bottom-sheet';
+
+/** A longer list gets a search field, and shows this many matches. */
+const MAX_SHOWN_OPTION_COUNT = 24;
+
+interface OptionRowProps {
+  label: string;
+  description?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({
+  label,
+  description,
+  isSelected,
+  onPress,
+}: OptionRowProps): ReactElement {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} hasSelectionHaptic onPress={onPress}>
+      <Column
+        fill={isSelected ? 'brandSubtle' : undefined}
+        radius="input"
+        style={{ paddingHorizontal: 12 }}
+      >
+        <ListRow
+          title={label}
+          subtitle={description}
+          trailing={
+            <Icon
+              icon={isSelected ? CircleCheck : Circle}
+              color={isSelected ? 'brandText' : 'borderStrong'}
+            />
+          }
+        />
+      </Column>
+    </Touchable>
+  );
+}
+
+interface OptionSheetProps<Value> {
+  isOpen: boolean;
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value | '';
+  onChange: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** Chooses one option, then closes. */
+export function OptionSheet<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isSearchable = options.length > MAX_SHOWN_OPTION_COUNT;
+  const shownOptions = options
+    .filter(
+      ({ label, description = '' }) =>
+        !query ||
+        normalizeSearchText(`${label} ${description}`).includes(normalizeSearchText(query)),
+    )
+    .slice(0, MAX_SHOWN_OPTION_COUNT);
+
+  function selectOption(option: Option<Value>): void {
+    sheetProps.onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <BottomSheet {...sheetProps} isFullHeight={isSearchable}>
+      {isSearchable && <SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      {shownOptions.length === 0 && <Text color="textSecondary">{t('noResults')}</Text>}
+      <Column role="radiogroup" aria-label={sheetProps.title}>
+        {shownOptions.map((option) => (
+          <OptionRow
+            key={option.value}
+            label={option.label}
+            description={option.description}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </Column>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,112 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../controls/icon-button';
+import { Column, Row } from '../primitives/box';
+import { Text } from '../primitives/text';
+import { DURATIONS_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+
+const MAX_SHEET_WIDTH = 560;
+const SLIDE_IN = {
+  animationName: { from: { transform: [{ translateY: 320 }] } },
+  animationDuration: DURATIONS_MS.sheetOpen,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+export interface SheetPanelProps {
+  title?: string;
+  onClose: () => void;
+  /** Actions that stay visible under the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps one height while the content changes, as in a search. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet over its scrim. A route under `sheets/` renders it directly. */
+export function SheetPanel({
+  title,
+  onClose,
+  footer,
+  isFullHeight,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isMotionReduced } = useTheme();
+  const insets = useSafeAreaInsets();
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { paddingTop: insets.top + 12, backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          isFullHeight && styles.fullHeight,
+          { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, 12) },
+          !isMotionReduced && SLIDE_IN,
+        ]}
+      >
+        <GestureDetector gesture={swipeDown}>
+          <View collapsable={false} style={styles.header}>
+            <Column fill="border" radius="full" style={styles.handle} />
+            {!!title && (
+              <Row gap={12}>
+                <Text role="heading" variant="titleMedium" isFlexible>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('close')} onPress={onClose} />
+              </Row>
+            )}
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap={8} style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  fullHeight: { flex: 1 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: 8 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+});

@@ -1,0 +1,48 @@
+import NetInfo from '@react-native-community/netinfo';
+import { LOCALES } from '@relais/contracts';
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { Platform } from 'react-native';
+import { findBestLanguageTag } from 'react-native-localize';
+
+import packageJson from '../../package.json';
+import type { AppServices } from '../services/app-services';
+import { DeviceDateTimePicker } from './date-time-picker';
+import { filePicker } from './file-picker';
+import { fileStore } from './file-store';
+import { playHaptic } from './haptics';
+import { links } from './links';
+import { createLocalStore } from './local-store';
+import { location } from './location';
+import { DevicePdfView } from './pdf-view';
+import { secureStore } from './secure-store';
+import { sharing } from './sharing';
+import { systemClock } from './system-clock';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    appVersion: packageJson.version,
+    deviceName: modelName ?? Platform.OS,
+    clock: systemClock,
+    // `isConnected` is null while unknown, which counts as online so that requests are tried.
+    connectivity: {
+      addListener: (onChange) =>
+        NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+    },
+    fetch: (url, init) => fetch(url, init),
+    createWebSocket: (url) => new WebSocket(url),
+    createUuid: randomUUID,
+    getDeviceLocale: () => findBestLanguageTag(LOCALES)?.languageTag ?? 'fr',
+    playHaptic,
+    secureStore,
+    localStore: createLocalStore(secureStore),
+    fileStore,
+    filePicker,
+    sharing,
+    location,
+    links,
+    DateTimePicker: DeviceDateTimePicker,
+    PdfView: DevicePdfView,
+  };
+}

@@ -1,0 +1,20 @@
+import * as Location from 'expo-location';
+
+import type { LocationService } from '../services/app-services';
+
+const MAX_POSITION_AGE_MS = 5 * 60_000;
+
+export const location: LocationService = {
+  async getPermission() {
+    return (await Location.getForegroundPermissionsAsync()).status;
+  },
+
+  async requestPosition() {
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return null;
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }));
+    return { latitude: coords.latitude, longitude: coords.longitude };
+  },
+};

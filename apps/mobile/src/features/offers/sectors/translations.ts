@@ -1,0 +1,36 @@
+import { defineTranslations } from '../../../i18n/define-translations';
+
+export const sectorsTranslations = defineTranslations({
+  fr: {
+    logistics: 'Logistique',
+    industry: 'Industrie',
+    construction: 'BTP',
+    hospitality: 'Restauration',
+    transport: 'Transport',
+    retail: 'Commerce',
+    healthcare: 'Santé',
+    office: 'Tertiaire',
+    maintenance: 'Maintenance',
+    personal_services: 'Services',
+    agriculture: 'Agriculture',
+    information_technology: 'Informatique',
+    finance: 'Finance',
+    arts_media: 'Arts, médias',
+  },
+  en: {
+    logistics: 'Logistics',
+    industry: 'Industry',
+    construction: 'Construction',
+    hospitality: 'Hospitality',
+    transport: 'Transport',
+    retail: 'Retail',
+    healthcare: 'Healthcare',
+    office: 'Office',
+    maintenance: 'Maintenance',
+    personal_services: 'Services',
+    agriculture: 'Agriculture',
+    information_technology: 'IT',
+    finance: 'Finance',
+    arts_media: 'Arts, media',
+  },
+});

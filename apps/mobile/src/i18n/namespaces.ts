@@ -1,0 +1,35 @@
+import { authErrorMessages, authTranslations } from '../features/auth/translations';
+import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
+import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
+import { filesErrorMessages, filesTranslations } from '../features/files/translations';
+import { homeTranslations } from '../features/home/translations';
+import { notificationsTranslations } from '../features/notifications/translations';
+import { sectorsTranslations } from '../features/offers/sectors/translations';
+import { profileTranslations } from '../features/profile/translations';
+import { settingsTranslations } from '../features/settings/translations';
+import { navigationTranslations } from '../navigation/translations';
+import { offlineTranslations } from '../offline/translations';
+import { commonErrorMessages, commonTranslations } from './translations';
+
+export const namespaces = {
+  auth: authTranslations,
+  branches: branchesTranslations,
+  communes: communesTranslations,
+  files: filesTranslations,
+  home: homeTranslations,
+  notifications: notificationsTranslations,
+  sectors: sectorsTranslations,
+  profile: profileTranslations,
+  settings: settingsTranslations,
+  common: commonTranslations,
+  navigation: navigationTranslations,
+  offline: offlineTranslations,
+};
+
+export const errorMessages = {
+  ...authErrorMessages,
+  ...branchesErrorMessages,
+  ...communesErrorMessages,
+  ...filesErrorMessages,
+  ...commonErrorMessages,
+};

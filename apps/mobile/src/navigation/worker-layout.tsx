@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useCurrentUser } from '../runtime/use-services';
+import { AppStack } from './app-stack';
+
+export function WorkerLayout(): ReactElement {
+  const { role } = useCurrentUser();
+  return (
+    <AppStack>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={role === 'temp'}>
+        <Stack.Screen name="(temp)" />
+      </Stack.Protected>
+    </AppStack>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Locale, Position } from '@relais/contracts';
+import type { ComponentType } from 'react';
+
+import type { FilePicker, FileStore, PdfViewProps, Sharing } from './file-services';
+
+export interface Clock {
+  getCurrentTime(): Date;
+  waitForDuration(durationMs: number): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Reports the current state, then each change. Returns the unsubscribe function. */
+  addListener(onChange: (isOnline: boolean) => void): () => void;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocationService {
+  getPermission(): Promise<LocationPermission>;
+  /** Asks for permission if needed. Returns null when it is denied; throws without a position. */
+  requestPosition(): Promise<Position | null>;
+}
+
+export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  openDirections(address: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+/** Every outside effect of the app. Only `src/device/` imports native modules for these. */
+export interface AppServices {
+  apiUrl: string;
+  appVersion: string;
+  deviceName: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  createWebSocket: (url: string) => WebSocket;
+  createUuid: () => string;
+  getDeviceLocale: () => Locale;
+  playHaptic: (effect: HapticEffect) => void;
+  /** The keychain: tokens only. */
+  secureStore: KeyValueStore;
+  /** Encrypted storage for the cache, the queue and preferences. */
+  localStore: KeyValueStore;
+  fileStore: FileStore;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  location: LocationService;
+  links: Links;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  /** Extra content under the actions of the Welcome screen. */
+  WelcomeFooter?: ComponentType;
+}

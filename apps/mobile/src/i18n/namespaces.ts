@@ -1,6 +1,7 @@
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
+import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
@@ -15,6 +16,7 @@ export const namespaces = {
   auth: authTranslations,
   branches: branchesTranslations,
   communes: communesTranslations,
+  documents: documentsTranslations,
   files: filesTranslations,
   home: homeTranslations,
   notifications: notificationsTranslations,
@@ -30,6 +32,7 @@ export const errorMessages = {
   ...authErrorMessages,
   ...branchesErrorMessages,
   ...communesErrorMessages,
+  ...documentsErrorMessages,
   ...filesErrorMessages,
   ...commonErrorMessages,
 };

@@ -2,6 +2,7 @@ import type { AuditTables } from '../features/audit/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { BranchesTables } from '../features/branches/tables';
 import type { CommunesTables } from '../features/communes/tables';
+import type { DocumentsTables } from '../features/documents/tables';
 import type { FilesTables } from '../features/files/tables';
 import type { NotificationsTables } from '../features/notifications/tables';
 import type { ProfileTables } from '../features/profile/tables';
@@ -13,6 +14,7 @@ export interface Tables
     AuthTables,
     BranchesTables,
     CommunesTables,
+    DocumentsTables,
     FilesTables,
     NotificationsTables,
     ProfileTables,

@@ -3,6 +3,7 @@ import { authFeature } from './auth/routes';
 import { branchesFeature } from './branches/routes';
 import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
+import { documentsFeature } from './documents/routes';
 import { filesFeature } from './files/routes';
 import { notificationsFeature } from './notifications/routes';
 import { profileFeature } from './profile/routes';
@@ -12,6 +13,7 @@ export const features: Feature[] = [
   branchesFeature,
   communesFeature,
   configFeature,
+  documentsFeature,
   filesFeature,
   notificationsFeature,
   profileFeature,

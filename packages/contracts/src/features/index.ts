@@ -3,6 +3,7 @@ import { authRoutes, type AuthErrorCode } from './auth/routes';
 import { branchesRoutes, type BranchesErrorCode } from './branches/routes';
 import { communesRoutes, type CommunesErrorCode } from './communes/routes';
 import { configRoutes } from './config/routes';
+import { documentsRoutes, type DocumentsErrorCode } from './documents/routes';
 import { filesRoutes, type FilesErrorCode } from './files/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { profileRoutes } from './profile/routes';
@@ -11,6 +12,7 @@ export * from './auth';
 export * from './branches';
 export * from './communes';
 export * from './config';
+export * from './documents';
 export * from './files';
 export * from './notifications';
 export * from './offers';
@@ -21,10 +23,16 @@ export const apiRoutes = {
   ...branchesRoutes,
   ...communesRoutes,
   ...configRoutes,
+  ...documentsRoutes,
   ...filesRoutes,
   ...notificationsRoutes,
   ...profileRoutes,
 };
 
 export type ErrorCode =
-  CommonErrorCode | AuthErrorCode | BranchesErrorCode | CommunesErrorCode | FilesErrorCode;
+  | CommonErrorCode
+  | AuthErrorCode
+  | BranchesErrorCode
+  | CommunesErrorCode
+  | DocumentsErrorCode
+  | FilesErrorCode;

@@ -3,10 +3,12 @@ import type { RawBuilder } from 'kysely';
 import { accountsMigration } from './001-accounts';
 import { filesMigration } from './002-files';
 import { notificationsMigration } from './003-notifications';
+import { documentsMigration } from './007-documents';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
   '001-accounts': accountsMigration,
   '002-files': filesMigration,
   '003-notifications': notificationsMigration,
+  '007-documents': documentsMigration,
 };

@@ -1,4 +1,5 @@
 import { createDirectoryFileStorage } from './adapters/directory-file-storage';
+import { createGatewayPushSender } from './adapters/gateway-push-sender';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender';
 import { systemClock } from './adapters/system-clock';
 import { loadConfig } from './config';
@@ -9,6 +10,7 @@ export function createProductionServices(environment: Environment): Services {
   return createServices(loadConfig(environment), {
     clock: systemClock,
     mailSender: createSmtpMailSender(environment),
+    pushSender: createGatewayPushSender(environment),
     fileStorage: createDirectoryFileStorage(environment),
   });
 }

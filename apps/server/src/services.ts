@@ -1,3 +1,4 @@
+import type { DeviceToken, PushData } from '@relais/contracts';
 import { pino, type Logger } from 'pino';
 
 import type { Config } from './config';
@@ -18,6 +19,19 @@ export interface MailSender {
   sendMail(mail: Mail): Promise<void>;
 }
 
+export interface Push extends DeviceToken {
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+export type PushResult = 'sent' | 'invalid_token' | 'not_configured';
+
+export interface PushSender {
+  /** Throws on a failure that a later attempt may not have. */
+  sendPush(push: Push): Promise<PushResult>;
+}
+
 /** Stores bytes under generated keys. Callers encrypt the content. */
 export interface FileStorage {
   /** Fails if `storageKey` exists. */
@@ -31,6 +45,7 @@ export interface FileStorage {
 export interface Adapters {
   clock: Clock;
   mailSender: MailSender;
+  pushSender: PushSender;
   fileStorage: FileStorage;
 }
 

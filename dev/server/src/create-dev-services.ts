@@ -11,6 +11,7 @@ import { createServices, type Clock, type Services } from '@relais/server/servic
 
 import { DEV_ENVIRONMENT, getDataDirectory } from './dev-environment';
 import { FakeMailSender } from './fakes/fake-mail-sender';
+import { FakePushSender } from './fakes/fake-push-sender';
 
 export function getMailOutboxPath(databaseUrl: string): string {
   return path.join(getDataDirectory(databaseUrl), 'mail-outbox.jsonl');
@@ -34,6 +35,7 @@ export function createDevServices(environment: Environment): Services {
   return createServices(config, {
     clock: createDevClock(environment.DEV_CLOCK_START_TIME),
     mailSender: new FakeMailSender(getMailOutboxPath(config.databaseUrl)),
+    pushSender: new FakePushSender(path.join(dataDirectory, 'push-log.jsonl')),
     fileStorage: createDirectoryFileStorage({
       FILE_STORAGE_DIRECTORY: path.join(dataDirectory, 'files'),
       ...environment,

@@ -2,6 +2,7 @@ import type { NotificationCategory } from '@relais/contracts';
 
 import type { Database } from '../../database/create-database';
 import { publishChange } from '../../live-events/publish-change';
+import { enqueuePushes } from '../push/enqueue-pushes';
 import type { NotificationTexts } from './tables';
 
 export interface NotificationContent {
@@ -16,17 +17,19 @@ export interface NotificationContent {
   subjectUserId?: string;
 }
 
-/** Adds a notification, in the transaction of the change that it reports. */
+/** Adds a notification and its pushes, in the transaction of the change that it reports. */
 export async function notifyUser(
   database: Database,
   userId: string,
   content: NotificationContent,
   createdAt: Date,
 ): Promise<void> {
-  await database
+  const notification = await database
     .insertInto('notifications')
     .values({ ...content, userId, texts: JSON.stringify(content.texts), createdAt })
-    .execute();
+    .returning(['id', 'userId', 'category'])
+    .executeTakeFirstOrThrow();
+  await enqueuePushes(database, notification);
   await publishChange(database, { topics: ['notifications'], userId });
 }
 

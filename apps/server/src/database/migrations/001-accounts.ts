@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 export const accountsMigration = sql`
   create extension if not exists pg_trgm;
+  create extension if not exists unaccent;
 
   create table communes (
     code text primary key,

@@ -1,0 +1,13 @@
+import { allowAllStaff, allowBranchStaff } from '../expected-statuses';
+
+export const accessCases = {
+  listPeople: { expected: allowAllStaff(200) },
+  getPerson: {
+    expected: allowBranchStaff(200),
+    createInput: ({ owner }) => ({ params: { id: owner.id } }),
+  },
+  updatePerson: {
+    expected: allowBranchStaff(200),
+    createInput: ({ owner }) => ({ params: { id: owner.id }, body: { payrollNumber: '0412' } }),
+  },
+};

@@ -1,0 +1,41 @@
+import { createPageSchema, idParamsSchema } from '../../api/common-schemas';
+import { defineRoute } from '../../api/route';
+import {
+  peopleQuerySchema,
+  personListItemSchema,
+  personSchema,
+  updatePersonSchema,
+} from './schemas';
+
+export type PeopleErrorCode = 'payroll_number_taken' | 'user_purged';
+
+export const peopleRoutes = {
+  listPeople: defineRoute({
+    method: 'GET',
+    path: '/v1/staff/users',
+    summary: "Search the branches' people by name, phone number, email or payroll number",
+    allowedRoles: ['staff'],
+    topics: ['users'],
+    query: peopleQuerySchema,
+    response: createPageSchema(personListItemSchema),
+  }),
+  getPerson: defineRoute({
+    method: 'GET',
+    path: '/v1/staff/users/:id',
+    summary: "Get a person's contact details and profile",
+    allowedRoles: ['staff'],
+    topics: ['users', 'messages'],
+    params: idParamsSchema,
+    response: personSchema,
+  }),
+  updatePerson: defineRoute({
+    method: 'PATCH',
+    path: '/v1/staff/users/:id',
+    summary: "Set a person's payroll number",
+    allowedRoles: ['staff'],
+    topics: ['users'],
+    params: idParamsSchema,
+    body: updatePersonSchema,
+    response: personSchema,
+  }),
+};

@@ -6,6 +6,7 @@ import { filesErrorMessages, filesTranslations } from '../features/files/transla
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
+import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { profileTranslations } from '../features/profile/translations';
 import { settingsTranslations } from '../features/settings/translations';
 import { navigationTranslations } from '../navigation/translations';
@@ -21,6 +22,7 @@ export const namespaces = {
   home: homeTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
+  people: peopleTranslations,
   profile: profileTranslations,
   settings: settingsTranslations,
   common: commonTranslations,
@@ -34,5 +36,6 @@ export const errorMessages = {
   ...communesErrorMessages,
   ...documentsErrorMessages,
   ...filesErrorMessages,
+  ...peopleErrorMessages,
   ...commonErrorMessages,
 };

@@ -4,8 +4,10 @@ import type { BranchesTables } from '../features/branches/tables';
 import type { CommunesTables } from '../features/communes/tables';
 import type { DocumentsTables } from '../features/documents/tables';
 import type { FilesTables } from '../features/files/tables';
+import type { MessagesTables } from '../features/messages/tables';
 import type { NotificationsTables } from '../features/notifications/tables';
 import type { ProfileTables } from '../features/profile/tables';
+import type { PushTables } from '../features/push/tables';
 import type { IdempotencyTables } from './idempotency';
 
 export interface Tables
@@ -16,6 +18,8 @@ export interface Tables
     CommunesTables,
     DocumentsTables,
     FilesTables,
+    MessagesTables,
     NotificationsTables,
     ProfileTables,
+    PushTables,
     IdempotencyTables {}

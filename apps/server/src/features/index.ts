@@ -5,8 +5,11 @@ import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
 import { documentsFeature } from './documents/routes';
 import { filesFeature } from './files/routes';
+import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
+import { peopleFeature } from './people/routes';
 import { profileFeature } from './profile/routes';
+import { pushFeature } from './push/routes';
 
 export const features: Feature[] = [
   authFeature,
@@ -15,6 +18,9 @@ export const features: Feature[] = [
   configFeature,
   documentsFeature,
   filesFeature,
+  messagesFeature,
   notificationsFeature,
+  peopleFeature,
   profileFeature,
+  pushFeature,
 ];

@@ -5,8 +5,11 @@ import { communesRoutes, type CommunesErrorCode } from './communes/routes';
 import { configRoutes } from './config/routes';
 import { documentsRoutes, type DocumentsErrorCode } from './documents/routes';
 import { filesRoutes, type FilesErrorCode } from './files/routes';
+import { messagesRoutes } from './messages/routes';
 import { notificationsRoutes } from './notifications/routes';
+import { peopleRoutes, type PeopleErrorCode } from './people/routes';
 import { profileRoutes } from './profile/routes';
+import { pushRoutes } from './push/routes';
 
 export * from './auth';
 export * from './branches';
@@ -14,9 +17,12 @@ export * from './communes';
 export * from './config';
 export * from './documents';
 export * from './files';
+export * from './messages';
 export * from './notifications';
 export * from './offers';
+export * from './people';
 export * from './profile';
+export * from './push';
 
 export const apiRoutes = {
   ...authRoutes,
@@ -25,8 +31,11 @@ export const apiRoutes = {
   ...configRoutes,
   ...documentsRoutes,
   ...filesRoutes,
+  ...messagesRoutes,
   ...notificationsRoutes,
+  ...peopleRoutes,
   ...profileRoutes,
+  ...pushRoutes,
 };
 
 export type ErrorCode =
@@ -35,4 +44,5 @@ export type ErrorCode =
   | BranchesErrorCode
   | CommunesErrorCode
   | DocumentsErrorCode
-  | FilesErrorCode;
+  | FilesErrorCode
+  | PeopleErrorCode;

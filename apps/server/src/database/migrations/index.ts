@@ -4,6 +4,8 @@ import { accountsMigration } from './001-accounts';
 import { filesMigration } from './002-files';
 import { notificationsMigration } from './003-notifications';
 import { documentsMigration } from './007-documents';
+import { messagesMigration } from './008-messages';
+import { pushMigration } from './009-push';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
@@ -11,4 +13,6 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '002-files': filesMigration,
   '003-notifications': notificationsMigration,
   '007-documents': documentsMigration,
+  '008-messages': messagesMigration,
+  '009-push': pushMigration,
 };

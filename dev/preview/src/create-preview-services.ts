@@ -8,11 +8,14 @@ import type {
 } from '../../../apps/mobile/src/services/app-services';
 import { DemoAccountPicker } from '../../mobile/demo-account-picker';
 import { getDevApiUrl } from '../../mobile/get-dev-api-url';
+import { camera } from './camera';
 import { PreviewDateTimePicker } from './date-time-picker';
 import { filePicker } from './file-picker';
 import { fileStore } from './file-store';
+import { imageEditor } from './image-editor';
 import { location } from './location';
 import { PreviewPdfView } from './pdf-view';
+import { photoPicker } from './photo-picker';
 import { sharing } from './sharing';
 
 const browserStore: KeyValueStore = {
@@ -58,6 +61,9 @@ export function createPreviewServices(): AppServices {
     localStore: browserStore,
     fileStore,
     filePicker,
+    photoPicker,
+    camera,
+    imageEditor,
     sharing,
     location,
     links,

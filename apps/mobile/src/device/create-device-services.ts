@@ -7,14 +7,17 @@ import { findBestLanguageTag } from 'react-native-localize';
 
 import packageJson from '../../package.json';
 import type { AppServices } from '../services/app-services';
+import { camera } from './camera';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { filePicker } from './file-picker';
 import { fileStore } from './file-store';
 import { playHaptic } from './haptics';
+import { imageEditor } from './image-editor';
 import { links } from './links';
 import { createLocalStore } from './local-store';
 import { location } from './location';
 import { DevicePdfView } from './pdf-view';
+import { photoPicker } from './photo-picker';
 import { secureStore } from './secure-store';
 import { sharing } from './sharing';
 import { systemClock } from './system-clock';
@@ -39,6 +42,9 @@ export function createDeviceServices(apiUrl: string): AppServices {
     localStore: createLocalStore(secureStore),
     fileStore,
     filePicker,
+    photoPicker,
+    camera,
+    imageEditor,
     sharing,
     location,
     links,

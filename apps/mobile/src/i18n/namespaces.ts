@@ -1,5 +1,6 @@
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
+import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
@@ -16,6 +17,7 @@ import { commonErrorMessages, commonTranslations } from './translations';
 export const namespaces = {
   auth: authTranslations,
   branches: branchesTranslations,
+  capture: captureTranslations,
   communes: communesTranslations,
   documents: documentsTranslations,
   files: filesTranslations,
@@ -33,6 +35,7 @@ export const namespaces = {
 export const errorMessages = {
   ...authErrorMessages,
   ...branchesErrorMessages,
+  ...captureErrorMessages,
   ...communesErrorMessages,
   ...documentsErrorMessages,
   ...filesErrorMessages,

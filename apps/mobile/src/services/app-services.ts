@@ -1,6 +1,7 @@
 import type { Locale, Position } from '@relais/contracts';
 import type { ComponentType } from 'react';
 
+import type { CameraService, ImageEditor, PhotoPicker } from './capture-services';
 import type { FilePicker, FileStore, PdfViewProps, Sharing } from './file-services';
 
 export interface Clock {
@@ -64,6 +65,9 @@ export interface AppServices {
   localStore: KeyValueStore;
   fileStore: FileStore;
   filePicker: FilePicker;
+  photoPicker: PhotoPicker;
+  camera: CameraService;
+  imageEditor: ImageEditor;
   sharing: Sharing;
   location: LocationService;
   links: Links;

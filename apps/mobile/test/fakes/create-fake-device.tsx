@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { parseISO } from 'date-fns/parseISO';
 import { Text, TextInput } from 'react-native';
 
+import { createFakeCamera, createFakeImageEditor } from './fake-capture-services';
 import { FakeFileStore } from './fake-file-store';
 import { FakeNetwork } from './fake-network';
 
@@ -54,6 +55,7 @@ function FakeDateTimePicker({ mode, onConfirm }) {
 export function createFakeDevice(overrides = {}) {
   const network = new FakeNetwork();
   const fileStore = new FakeFileStore(network);
+  const filePicker = createFakeFilePicker(fileStore);
   return {
     network,
     apiUrl: server.testServer.url,
@@ -72,7 +74,11 @@ export function createFakeDevice(overrides = {}) {
     secureStore: createMemoryStore(),
     localStore: createMemoryStore(),
     fileStore,
-    filePicker: createFakeFilePicker(fileStore),
+    filePicker,
+    // Both pickers return `filePicker.nextFiles`.
+    photoPicker: { pickPhotos: () => filePicker.pickFiles() },
+    camera: createFakeCamera(fileStore),
+    imageEditor: createFakeImageEditor(fileStore),
     sharing: {
       shareFile: jest.fn(async () => undefined),
       saveFile: jest.fn(async () => true),

@@ -1,4 +1,9 @@
-import { DOCUMENT_TYPE_NAMES, formatDate, type Localized } from '@relais/contracts';
+import {
+  DOCUMENT_TYPE_NAMES,
+  formatDate,
+  getDocumentPath,
+  type Localized,
+} from '@relais/contracts';
 
 import type { MailContent } from '../../mail/render-mail';
 import type { NotificationContent } from '../notifications/notify-user';
@@ -32,7 +37,7 @@ function buildNotification(
   return {
     type: notificationType,
     category: 'documents',
-    path: `/documents/${type}${label ? `?label=${encodeURIComponent(label)}` : ''}`,
+    path: getDocumentPath({ type, label }),
     texts: {
       fr: { title: fr.title, body: `${DOCUMENT_TYPE_NAMES.fr[type]} : ${fr.detail}` },
       en: { title: en.title, body: `${DOCUMENT_TYPE_NAMES.en[type]}: ${en.detail}` },

@@ -1,4 +1,9 @@
-import { DOCUMENT_TYPES, getDocumentState, type DocumentRow } from '@relais/contracts';
+import {
+  createMissingDocumentRow,
+  DOCUMENT_TYPES,
+  getDocumentState,
+  type DocumentRow,
+} from '@relais/contracts';
 
 import type { Services } from '../../services';
 import { listDocumentVersions } from './document-versions';
@@ -14,8 +19,7 @@ export async function listDocuments(
 
   return DOCUMENT_TYPES.flatMap((type): DocumentRow[] => {
     const typeVersions = versions.filter((version) => version.type === type);
-    if (typeVersions.length === 0)
-      return [{ type, label: null, state: 'missing', latestVersion: null, approvedVersion: null }];
+    if (typeVersions.length === 0) return [createMissingDocumentRow(type)];
     return typeVersions
       .filter(({ isLatest }) => isLatest)
       .map((latestVersion) => ({

@@ -83,3 +83,15 @@ export function summarizeDocuments(rows: DocumentRow[], currentTime: Date): Docu
   );
   return { providedCount: providedRows.length, validCount: validRows.length, issues };
 }
+
+/** The app route of a row. */
+export function getDocumentPath({ type, label }: Pick<DocumentRow, 'type' | 'label'>): string {
+  return label ? `/documents/${type}?label=${encodeURIComponent(label)}` : `/documents/${type}`;
+}
+
+export function createMissingDocumentRow(
+  type: DocumentType,
+  label: string | null = null,
+): DocumentRow {
+  return { type, label, state: 'missing', latestVersion: null, approvedVersion: null };
+}

@@ -1,0 +1,125 @@
+import { defineTranslations } from '../../i18n/define-translations';
+
+export const captureTranslations = defineTranslations({
+  fr: {
+    sources: {
+      title: 'Importer depuis',
+      photos: { title: 'Mes photos', subtitle: 'La galerie de votre téléphone' },
+      files: { title: 'Mes fichiers', subtitle: 'PDF ou image, 10 Mo au maximum' },
+    },
+    import: 'Importer',
+    importFile: 'Importer un fichier',
+    pageNumber: 'Page {{number}}',
+    camera: {
+      pagePosition: 'Page {{number}} · {{maxCount}} au maximum',
+      hint: { page: 'Placez la page dans le cadre', card: 'Placez la carte dans le cadre' },
+      switchFormat: { page: 'Cadrer une page', card: 'Cadrer une carte' },
+      torchOn: 'Allumer la lampe',
+      torchOff: 'Éteindre la lampe',
+      shutter: 'Prendre la photo',
+      finish: 'Terminer',
+    },
+    denied: {
+      title: 'Appareil photo désactivé',
+      message: 'Vous pouvez importer un fichier ou autoriser l’accès en deux étapes.',
+      openSettingsStep: 'Ouvrez les réglages de {{brandName}}',
+      allowCameraStep: 'Autorisez l’appareil photo',
+      openSettings: 'Ouvrir les réglages',
+    },
+    failed: {
+      title: 'Appareil photo indisponible',
+      message: 'Il n’a pas pu démarrer. Vous pouvez importer un fichier à la place.',
+    },
+    review: {
+      title: { image: 'Vérifiez la photo', file: 'Vérifiez le fichier' },
+      hint: 'Le texte doit être net, les coins visibles.',
+      addPage: 'Ajouter une page',
+      rotate: 'Pivoter',
+      retake: 'Reprendre',
+      delete: 'Supprimer',
+      deleteTitle: 'Supprimer la page {{number}} ?',
+      deleteConfirm: 'Supprimer la page',
+      sendPages_one: 'Envoyer la page',
+      sendPages_other: 'Envoyer les {{count}} pages',
+      sendFiles_one: 'Envoyer le fichier',
+      sendFiles_other: 'Envoyer les {{count}} fichiers',
+    },
+    corners: {
+      topLeft: 'Recadrer, coin supérieur gauche',
+      topRight: 'Recadrer, coin supérieur droit',
+      bottomRight: 'Recadrer, coin inférieur droit',
+      bottomLeft: 'Recadrer, coin inférieur gauche',
+    },
+    discard: {
+      title: 'Quitter sans envoyer ?',
+      message_one: 'La page ajoutée sera perdue.',
+      message_other: 'Les {{count}} pages ajoutées seront perdues.',
+      confirm: 'Quitter sans envoyer',
+      cancel: 'Continuer',
+    },
+  },
+  en: {
+    sources: {
+      title: 'Import from',
+      photos: { title: 'My photos', subtitle: 'Your phone’s gallery' },
+      files: { title: 'My files', subtitle: 'PDF or image, up to 10 MB' },
+    },
+    import: 'Import',
+    importFile: 'Import a file',
+    pageNumber: 'Page {{number}}',
+    camera: {
+      pagePosition: 'Page {{number}} · up to {{maxCount}}',
+      hint: { page: 'Place the page in the frame', card: 'Place the card in the frame' },
+      switchFormat: { page: 'Frame a page', card: 'Frame a card' },
+      torchOn: 'Turn the torch on',
+      torchOff: 'Turn the torch off',
+      shutter: 'Take the photo',
+      finish: 'Done',
+    },
+    denied: {
+      title: 'Camera turned off',
+      message: 'You can import a file, or allow access in two steps.',
+      openSettingsStep: 'Open the settings for {{brandName}}',
+      allowCameraStep: 'Allow the camera',
+      openSettings: 'Open settings',
+    },
+    failed: {
+      title: 'Camera unavailable',
+      message: 'It could not start. You can import a file instead.',
+    },
+    review: {
+      title: { image: 'Check the photo', file: 'Check the file' },
+      hint: 'The text must be sharp and the corners visible.',
+      addPage: 'Add a page',
+      rotate: 'Rotate',
+      retake: 'Retake',
+      delete: 'Delete',
+      deleteTitle: 'Delete page {{number}}?',
+      deleteConfirm: 'Delete the page',
+      sendPages_one: 'Send the page',
+      sendPages_other: 'Send {{count}} pages',
+      sendFiles_one: 'Send the file',
+      sendFiles_other: 'Send {{count}} files',
+    },
+    corners: {
+      topLeft: 'Crop, top left corner',
+      topRight: 'Crop, top right corner',
+      bottomRight: 'Crop, bottom right corner',
+      bottomLeft: 'Crop, bottom left corner',
+    },
+    discard: {
+      title: 'Leave without sending?',
+      message_one: 'The page you added will be lost.',
+      message_other: 'The {{count}} pages you added will be lost.',
+      confirm: 'Leave without sending',
+      cancel: 'Keep going',
+    },
+  },
+});
+
+export const captureErrorMessages = {
+  request_too_large_files: {
+    fr: 'Trop de fichiers. Choisissez-en {{limit}} au maximum.',
+    en: 'Too many files. Choose at most {{limit}}.',
+  },
+};

@@ -1,1 +1,5 @@
+export * from './offer-fields';
+export * from './offer-title';
+export * from './routes';
+export * from './schemas';
 export * from './sectors';

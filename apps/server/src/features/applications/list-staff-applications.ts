@@ -1,0 +1,53 @@
+import type { StaffApplicationPage, StaffApplicationQuery } from '@relais/contracts';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { Database } from '../../database/create-database';
+import { fetchPage } from '../../database/fetch-page';
+import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectApplicationSummaries } from './get-application';
+
+/** The applications that await a decision from these branches. */
+export async function countOpenApplications(
+  database: Database,
+  branchIds: string[],
+  offerId?: string,
+): Promise<number> {
+  const { openCount } = await database
+    .selectFrom('applications')
+    .select(({ fn }) => fn.countAll<number>().as('openCount'))
+    .where('branchId', 'in', branchIds)
+    .where(({ and }) => and({ isOpen: true, offerId }))
+    .executeTakeFirstOrThrow();
+  return openCount;
+}
+
+/** Open applications come oldest first; closed ones, latest decision first. */
+export async function listStaffApplications(
+  database: Database,
+  { staffBranchIds }: AuthenticatedUser,
+  { state = 'open', offerId, cursor }: StaffApplicationQuery,
+): Promise<StaffApplicationPage> {
+  const isOpen = state === 'open';
+  const applicationsQuery = selectApplicationSummaries(database)
+    .select((builder) =>
+      jsonObjectFrom(
+        builder
+          .selectFrom('users')
+          .select(['users.id', 'firstName', 'lastName'])
+          .whereRef('users.id', '=', 'applications.userId'),
+      )
+        .$notNull()
+        .as('applicant'),
+    )
+    .where('branchId', 'in', staffBranchIds)
+    .where(({ and }) => and({ isOpen, offerId }));
+  const [page, openCount] = await Promise.all([
+    fetchPage(applicationsQuery, {
+      cursor,
+      sortKeys: [isOpen ? 'createdAt' : 'updatedAt', 'id'],
+      direction: isOpen ? 'asc' : 'desc',
+    }),
+    countOpenApplications(database, staffBranchIds, offerId),
+  ]);
+  return { ...page, openCount };
+}

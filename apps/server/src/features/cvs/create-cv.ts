@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  CONTENT_TYPES,
+  PREVIOUS_CV_COUNT,
+  type CreateCvRequest,
+  type Cv,
+  type StoredFile,
+} from '@relais/contracts';
+
+import type { Transaction } from '../../database/create-database';
+import { claimRequestId } from '../../database/idempotency';
+import { NotFoundError, UnprocessableError } from '../../http/errors';
+import { publishUserChange } from '../../live-events/publish-change';
+import type { Services } from '../../services';
+import { lockUser } from '../auth/staff-access';
+import {
+  addFileReferences,
+  getUploadedFiles,
+  removeFileReferences,
+} from '../files/file-references';
+import { readStoredContent, storeFile } from '../files/store-file';
+import { listCvs } from './list-cvs';
+import { mergeImages } from './merge-images';
+
+const MERGED_FILE_NAME = 'CV.pdf';
+
+/** Returns the uploaded PDF or DOCX, or stores the uploaded images as one PDF. */
+async function resolveCvFile(
+  services: Services,
+  transaction: Transaction,
+  userId: string,
+  fileIds: string[],
+): Promise<StoredFile> {
+  const files = await getUploadedFiles(transaction, userId, 'cv', fileIds);
+  const nonImageFile = files.find(({ contentType }) => contentType !== CONTENT_TYPES.jpeg);
+  if (nonImageFile && files.length > 1) {
+    throw new UnprocessableError(
+      'cv_files_not_mergeable',
+      `fileIds has ${files.length} files and ${nonImageFile.id} is ${nonImageFile.contentType}; only images are merged`,
+    );
+  }
+  if (nonImageFile) return nonImageFile;
+
+  const jpegs = await Promise.all(
+    files.map(({ storageKey }) => readStoredContent(services, storageKey)),
+  );
+  return storeFile(services, transaction, {
+    id: randomUUID(),
+    uploaderId: userId,
+    purpose: 'cv',
+    fileName: MERGED_FILE_NAME,
+    contentType: CONTENT_TYPES.pdf,
+    content: await mergeImages(jpegs),
+  });
+}
+
+/** An application has its own file reference, so the version that it was sent with stays stored. */
+async function deleteOldVersions(transaction: Transaction, userId: string): Promise<void> {
+  const versions = await listCvs(transaction, userId);
+  for (const { id } of versions.slice(1 + PREVIOUS_CV_COUNT)) {
+    await transaction.deleteFrom('cvs').where('id', '=', id).execute();
+    await removeFileReferences(transaction, id);
+  }
+}
+
+export function createCv(
+  services: Services,
+  userId: string,
+  request: CreateCvRequest,
+): Promise<Cv> {
+  const { id, fileIds } = request;
+  return services.database.transaction().execute(async (transaction) => {
+    if ((await claimRequestId(transaction, userId, 'Cv', request)) === 'new') {
+      await lockUser(transaction, userId);
+      const file = await resolveCvFile(services, transaction, userId, fileIds);
+      await transaction
+        .insertInto('cvs')
+        .values({ id, userId, fileId: file.id, uploadedAt: services.clock.getCurrentTime() })
+        .execute();
+      await addFileReferences(transaction, [file.id], { resourceId: id, userId });
+      await deleteOldVersions(transaction, userId);
+      await publishUserChange(transaction, userId, ['cvs'], id);
+    }
+    const cv = (await listCvs(transaction, userId)).find((version) => version.id === id);
+    if (!cv) throw new NotFoundError('Cv', id);
+    return cv;
+  });
+}

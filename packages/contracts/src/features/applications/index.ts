@@ -1,0 +1,3 @@
+export * from './application-status';
+export * from './routes';
+export * from './schemas';

@@ -1,12 +1,18 @@
+import {
+  applicationsErrorMessages,
+  applicationsTranslations,
+} from '../features/applications/translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
+import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
+import { offersErrorMessages, offersTranslations } from '../features/offers/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { profileTranslations } from '../features/profile/translations';
 import { settingsTranslations } from '../features/settings/translations';
@@ -15,15 +21,18 @@ import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
 
 export const namespaces = {
+  applications: applicationsTranslations,
   auth: authTranslations,
   branches: branchesTranslations,
   capture: captureTranslations,
   communes: communesTranslations,
+  cvs: cvsTranslations,
   documents: documentsTranslations,
   files: filesTranslations,
   home: homeTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
+  offers: offersTranslations,
   people: peopleTranslations,
   profile: profileTranslations,
   settings: settingsTranslations,
@@ -33,12 +42,15 @@ export const namespaces = {
 };
 
 export const errorMessages = {
+  ...applicationsErrorMessages,
   ...authErrorMessages,
   ...branchesErrorMessages,
   ...captureErrorMessages,
   ...communesErrorMessages,
+  ...cvsErrorMessages,
   ...documentsErrorMessages,
   ...filesErrorMessages,
+  ...offersErrorMessages,
   ...peopleErrorMessages,
   ...commonErrorMessages,
 };

@@ -1,25 +1,31 @@
 import type { Feature } from '../feature';
+import { applicationsFeature } from './applications/routes';
 import { authFeature } from './auth/routes';
 import { branchesFeature } from './branches/routes';
 import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
+import { cvsFeature } from './cvs/routes';
 import { documentsFeature } from './documents/routes';
 import { filesFeature } from './files/routes';
 import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
+import { offersFeature } from './offers/routes';
 import { peopleFeature } from './people/routes';
 import { profileFeature } from './profile/routes';
 import { pushFeature } from './push/routes';
 
 export const features: Feature[] = [
+  applicationsFeature,
   authFeature,
   branchesFeature,
   communesFeature,
   configFeature,
+  cvsFeature,
   documentsFeature,
   filesFeature,
   messagesFeature,
   notificationsFeature,
+  offersFeature,
   peopleFeature,
   profileFeature,
   pushFeature,

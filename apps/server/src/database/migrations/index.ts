@@ -3,6 +3,9 @@ import type { RawBuilder } from 'kysely';
 import { accountsMigration } from './001-accounts';
 import { filesMigration } from './002-files';
 import { notificationsMigration } from './003-notifications';
+import { offersMigration } from './004-offers';
+import { cvsMigration } from './005-cvs';
+import { applicationsMigration } from './006-applications';
 import { documentsMigration } from './007-documents';
 import { messagesMigration } from './008-messages';
 import { pushMigration } from './009-push';
@@ -12,6 +15,9 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '001-accounts': accountsMigration,
   '002-files': filesMigration,
   '003-notifications': notificationsMigration,
+  '004-offers': offersMigration,
+  '005-cvs': cvsMigration,
+  '006-applications': applicationsMigration,
   '007-documents': documentsMigration,
   '008-messages': messagesMigration,
   '009-push': pushMigration,

@@ -41,6 +41,7 @@ export * from './primitives/icon';
 export * from './primitives/text';
 export * from './primitives/touchable';
 export * from './primitives/use-announcement';
+export * from './primitives/use-layout-size';
 export * from './screens/brand-screen';
 export * from './screens/screen-header';
 export * from './screens/screen-scroll-view';

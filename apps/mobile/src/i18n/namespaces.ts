@@ -7,6 +7,7 @@ import { branchesErrorMessages, branchesTranslations } from '../features/branche
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
 import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations';
+import { documentsStaffTranslations } from '../features/documents/staff/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
@@ -27,6 +28,7 @@ export const namespaces = {
   capture: captureTranslations,
   communes: communesTranslations,
   cvs: cvsTranslations,
+  documentsStaff: documentsStaffTranslations,
   documents: documentsTranslations,
   files: filesTranslations,
   home: homeTranslations,

@@ -1,4 +1,10 @@
-import { callRoute, hasErrorCode, isRetryableError, type ApiClient } from '@relais/contracts';
+import {
+  ApiError,
+  callRoute,
+  hasErrorCode,
+  isRetryableError,
+  type ApiClient,
+} from '@relais/contracts';
 import { onlineManager } from '@tanstack/react-query';
 
 import type { FileUploader } from '../api/create-file-uploader';
@@ -28,7 +34,15 @@ async function uploadAndCommit({
   for (const [index, file] of files.entries()) {
     if (file.isUploaded) continue;
     const uri = await fileStore.getFileUri(file.path);
-    if (!uri) throw new Error(`Queued file ${file.path} is missing`);
+    if (!uri) {
+      const detail = `Queued file ${file.path} is missing`;
+      throw new ApiError({
+        status: 422,
+        code: 'unreadable_file',
+        title: 'Unprocessable Content',
+        detail,
+      });
+    }
     await uploadFile({ ...file, uri }, (fraction) =>
       reportProgress((index + fraction) / files.length),
     );

@@ -8,12 +8,13 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { assertFileSize, type FileUploader } from '../api/create-file-uploader';
+import type { FileUploader } from '../api/create-file-uploader';
 import type { AppServices } from '../services/app-services';
-import type { NewQueueItem, QueuedFile, QueueItem } from './queue-item';
+import { createQueueItem } from './create-queue-item';
+import type { NewQueueItem, QueueItem } from './queue-item';
 import { loadQueue, saveQueue } from './queue-storage';
 import { sendQueueItem } from './send-queue-item';
-import { convertToPathSegment, getUserDirectory } from './user-paths';
+import { getUserDirectory } from './user-paths';
 
 export interface UploadQueueOptions extends Pick<
   AppServices,
@@ -33,6 +34,7 @@ export class UploadQueue {
   /** The items being saved; `store` receives them once they are on disk. */
   private items: QueueItem[] = [];
   private lastRun: Promise<unknown> = Promise.resolve();
+  private nextRun: Promise<void> | undefined;
   private isClosed = false;
 
   constructor(private readonly options: UploadQueueOptions) {}
@@ -48,25 +50,16 @@ export class UploadQueue {
   }
 
   /** Resolves with the item's id once it and its files are on disk. */
-  async enqueueItem<Name extends RouteName>({
-    routeName,
-    createBody,
-    uploads,
-  }: NewQueueItem<Name>): Promise<string> {
+  async enqueueItem<Name extends RouteName>(newItem: NewQueueItem<Name>): Promise<string> {
     const id = this.options.createUuid();
-    const files = uploads ? await this.copyFiles(id, uploads) : [];
-    const body = createBody(
-      id,
-      files.map((file) => file.id),
-    );
-    const createdAt = this.options.clock.getCurrentTime().toISOString();
+    const directory = this.getItemDirectory(id);
     try {
-      await this.saveItems([
-        ...this.items,
-        { id, routeName, body, files, createdAt, status: 'waiting', progress: 0 },
-      ]);
+      const item = await createQueueItem(this.options, { id, directory }, newItem);
+      if (this.isClosed) throw new Error(`Queue item ${id} was not saved: its queue is closed`);
+      await this.saveItems([...this.items, item]);
     } catch (error) {
       this.items = this.items.filter((item) => item.id !== id);
+      await this.options.fileStore.deleteDirectory(directory);
       throw error;
     }
     void this.sendWaitingItems();
@@ -83,20 +76,30 @@ export class UploadQueue {
     if (!this.isClosed) await this.options.fileStore.deleteDirectory(this.getItemDirectory(itemId));
   }
 
-  /** Runs after the previous run, so one item is in flight at a time. */
+  /**
+   * Runs after the current run, so one item is in flight at a time. Calls made meanwhile share one
+   * run: each would otherwise repeat the whole backoff.
+   */
   sendWaitingItems(): Promise<void> {
-    const run = this.lastRun.then(async () => {
-      // Items of one route keep their order: none overtakes an earlier one that must wait.
-      const blockedRouteNames = new Set<RouteName>();
-      for (const { id, routeName, status } of this.items) {
-        if (this.isClosed || !onlineManager.isOnline()) return;
-        if (status === 'failed' || blockedRouteNames.has(routeName)) continue;
-        await this.sendItem(id);
-        if (this.findItem(id)?.status === 'waiting') blockedRouteNames.add(routeName);
-      }
-    });
-    this.lastRun = Promise.allSettled([run]);
-    return run;
+    if (!this.nextRun) {
+      this.nextRun = this.lastRun.then(() => {
+        this.nextRun = undefined;
+        return this.sendItemsInOrder();
+      });
+      this.lastRun = Promise.allSettled([this.nextRun]);
+    }
+    return this.nextRun;
+  }
+
+  /** Items of one route keep their order: none overtakes an earlier one that must wait. */
+  private async sendItemsInOrder(): Promise<void> {
+    const blockedRouteNames = new Set<RouteName>();
+    for (const { id, routeName, status } of this.items) {
+      if (this.isClosed || !onlineManager.isOnline()) return;
+      if (status === 'failed' || blockedRouteNames.has(routeName)) continue;
+      await this.sendItem(id);
+      if (this.findItem(id)?.status === 'waiting') blockedRouteNames.add(routeName);
+    }
   }
 
   private async sendItem(itemId: string): Promise<void> {
@@ -125,28 +128,6 @@ export class UploadQueue {
         canResume ? { status: 'waiting' } : { status: 'failed', failure: { code, values } },
       );
     }
-  }
-
-  private async copyFiles(
-    itemId: string,
-    { purpose, files }: NonNullable<NewQueueItem<RouteName>['uploads']>,
-  ): Promise<QueuedFile[]> {
-    files.forEach(({ sizeBytes }) => assertFileSize(purpose, sizeBytes));
-    return Promise.all(
-      files.map(async ({ uri, fileName, contentType, sizeBytes }, index) => {
-        const path = `${this.getItemDirectory(itemId)}/${index}-${convertToPathSegment(fileName)}`;
-        await this.options.fileStore.copyFile(uri, path);
-        return {
-          id: this.options.createUuid(),
-          path,
-          purpose,
-          fileName,
-          contentType,
-          sizeBytes,
-          isUploaded: false,
-        };
-      }),
-    );
   }
 
   private getItemDirectory(itemId: string): string {

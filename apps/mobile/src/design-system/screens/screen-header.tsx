@@ -24,6 +24,8 @@ export interface ScreenHeaderProps {
   headerVariant?: keyof typeof TITLE_VARIANTS;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
+  /** Replaces the back button's navigation, for a step inside a screen. */
+  onBack?: () => void;
 }
 
 /** The row that holds a custom header's content. */
@@ -35,13 +37,19 @@ export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function BackButton({ isClose }: { isClose?: boolean }): ReactElement {
+export function BackButton({
+  isClose,
+  onPress = navigateBack,
+}: {
+  isClose?: boolean;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton
       icon={isClose ? X : ArrowLeft}
       label={t(isClose ? 'close' : 'back')}
-      onPress={navigateBack}
+      onPress={onPress}
     />
   );
 }
@@ -51,12 +59,13 @@ export function ScreenHeader({
   subtitle,
   headerVariant = 'nested',
   actions,
+  onBack,
 }: ScreenHeaderProps): ReactElement {
   const hasBackButton = headerVariant === 'nested' || headerVariant === 'modal';
   const align = hasBackButton ? 'center' : undefined;
   return (
     <HeaderBar>
-      {hasBackButton && <BackButton isClose={headerVariant === 'modal'} />}
+      {hasBackButton && <BackButton isClose={headerVariant === 'modal'} onPress={onBack} />}
       <Column isFlexible>
         {!!title && (
           <Text

@@ -22,7 +22,10 @@ const SOURCES = [
 
 interface ImportSourceSheetProps {
   isOpen: boolean;
-  /** The sheet stays open until it settles, because iOS dismisses a picker with its presenter. */
+  /**
+   * Opens the picker. The sheet stays open meanwhile, because iOS dismisses a picker with its
+   * presenter. It then closes, unless the result is `false`: the user cancelled.
+   */
   onSelect: (source: ImportSource) => Promise<unknown>;
   onClose: () => void;
 }
@@ -36,7 +39,9 @@ export function ImportSourceSheet({
   const { colors } = useTheme();
   const selection = useMutation({
     mutationFn: (source: ImportSource) => onSelect(source),
-    onSuccess: () => onClose(),
+    onSuccess(result) {
+      if (result !== false) onClose();
+    },
   });
 
   function closeSheet(): void {

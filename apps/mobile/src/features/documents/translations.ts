@@ -11,6 +11,7 @@ export const documentsTranslations = defineTranslations({
     optionalSection: 'Selon les missions',
     provided_one: '{{count}} fournie sur {{total}}',
     provided_other: '{{count}} fournies sur {{total}}',
+    stillEffective: 'L’ancienne version reste valable',
     addOther: 'Ajouter un autre document',
     privacy: 'Visible uniquement par vous et votre agence',
     complete: {
@@ -52,7 +53,7 @@ export const documentsTranslations = defineTranslations({
       expired: 'Cette pièce n’est plus valable. Envoyez un document à jour.',
       expiring: 'Cette pièce expire bientôt. Envoyez la nouvelle dès que vous l’avez.',
       rejectReason: 'Motif : {{reason}}',
-      latestVersion: 'Votre envoi',
+      latestVersion: 'Votre dernier envoi',
       effectiveVersion: 'Version précédente, toujours valable',
       uploadedAt: 'Date d’envoi',
       expiresAt: 'Date d’expiration',
@@ -75,6 +76,7 @@ export const documentsTranslations = defineTranslations({
     optionalSection: 'For some assignments',
     provided_one: '{{count}} of {{total}} provided',
     provided_other: '{{count}} of {{total}} provided',
+    stillEffective: 'The previous version is still valid',
     addOther: 'Add another document',
     privacy: 'Visible only to you and your branch',
     complete: {
@@ -115,7 +117,7 @@ export const documentsTranslations = defineTranslations({
       expired: 'This document is no longer valid. Send an up-to-date one.',
       expiring: 'This document expires soon. Send the new one as soon as you have it.',
       rejectReason: 'Reason: {{reason}}',
-      latestVersion: 'What you sent',
+      latestVersion: 'What you last sent',
       effectiveVersion: 'Previous version, still valid',
       uploadedAt: 'Date sent',
       expiresAt: 'Expiry date',

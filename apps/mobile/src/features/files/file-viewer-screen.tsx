@@ -32,7 +32,7 @@ export function FileViewer({
   );
   return (
     <Screen isWide headerVariant="modal" title={title} footer={footer}>
-      <FilePreview file={file} />
+      <FilePreview file={file} hasToolbar={file.contentType.startsWith('image/')} />
     </Screen>
   );
 }

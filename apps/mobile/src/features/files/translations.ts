@@ -4,6 +4,9 @@ export const filesTranslations = defineTranslations({
   fr: {
     download: 'Télécharger',
     share: 'Partager',
+    zoomIn: 'Agrandir',
+    zoomOut: 'Réduire',
+    rotate: 'Pivoter',
     saved: 'Fichier enregistré.',
     previewFailedTitle: 'Aperçu indisponible',
     previewFailedMessage: 'Partagez ce fichier pour l’ouvrir dans une autre application.',
@@ -11,6 +14,9 @@ export const filesTranslations = defineTranslations({
   en: {
     download: 'Download',
     share: 'Share',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    rotate: 'Rotate',
     saved: 'File saved.',
     previewFailedTitle: 'No preview',
     previewFailedMessage: 'Share this file to open it in another app.',

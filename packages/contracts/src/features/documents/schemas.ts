@@ -61,11 +61,13 @@ export const documentRowSchema = object({
 });
 export type DocumentRow = InferType<typeof documentRowSchema>;
 
+export const documentLabelSchema = createTextSchema(60);
+
 export const createDocumentSchema = object({
   id: uuidSchema.required(),
   type: documentTypeSchema,
   /** Ignored unless `type` is `other`. */
-  label: createTextSchema(60),
+  label: documentLabelSchema,
   fileIds: array(uuidSchema.required()).min(1).max(MAX_DOCUMENT_PAGE_COUNT).required(),
   expiresAt: dateSchema.nullable(),
 });

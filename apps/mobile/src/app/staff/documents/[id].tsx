@@ -1,0 +1,1 @@
+export { DocumentReviewScreen as default } from '../../../features/documents/staff/document-review-screen';

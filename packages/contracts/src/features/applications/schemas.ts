@@ -93,5 +93,7 @@ export const staffApplicationSchema = applicationSchema.shape({
     isManaged: boolean().required(),
   }),
   profile: profileSchema,
+  /** The default address of an interview. */
+  branchAddress: string().required(),
 });
 export type StaffApplication = InferType<typeof staffApplicationSchema>;

@@ -1,0 +1,1 @@
+export { OfferListScreen as default } from '../../../features/offers/search/offer-list-screen';

@@ -1,0 +1,1 @@
+export { CvScreen as default } from '../../features/cvs/cv-screen';

@@ -1,0 +1,1 @@
+export { StaffApplicationScreen as default } from '../../../features/applications/staff/staff-application-screen';

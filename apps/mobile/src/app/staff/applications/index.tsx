@@ -1,0 +1,1 @@
+export { ApplicationInboxScreen as default } from '../../../features/applications/staff/application-inbox-screen';

@@ -1,0 +1,1 @@
+export { StaffOfferScreen as default } from '../../../../features/offers/staff/staff-offer-screen';

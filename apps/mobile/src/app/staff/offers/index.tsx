@@ -1,0 +1,1 @@
+export { StaffOfferListScreen as default } from '../../../features/offers/staff/staff-offer-list-screen';

@@ -18,6 +18,7 @@ export * from './display/list-row';
 export * from './display/progress-bar';
 export * from './display/section';
 export * from './display/status-chip';
+export * from './display/timeline';
 export * from './fields/date-time-field';
 export * from './fields/field-frame';
 export * from './fields/picker-field';

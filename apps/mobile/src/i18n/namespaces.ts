@@ -1,3 +1,4 @@
+import { applicationsStaffTranslations } from '../features/applications/staff/translations';
 import {
   applicationsErrorMessages,
   applicationsTranslations,
@@ -13,6 +14,7 @@ import { filesErrorMessages, filesTranslations } from '../features/files/transla
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
+import { offersStaffTranslations } from '../features/offers/staff/translations';
 import { offersErrorMessages, offersTranslations } from '../features/offers/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { profileTranslations } from '../features/profile/translations';
@@ -22,6 +24,7 @@ import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
 
 export const namespaces = {
+  applicationsStaff: applicationsStaffTranslations,
   applications: applicationsTranslations,
   auth: authTranslations,
   branches: branchesTranslations,
@@ -34,6 +37,7 @@ export const namespaces = {
   home: homeTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
+  offersStaff: offersStaffTranslations,
   offers: offersTranslations,
   people: peopleTranslations,
   profile: profileTranslations,

@@ -4,6 +4,7 @@ import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
 import { closeOffer, createOffer, updateOffer } from './edit-offer';
 import { getOffer } from './get-offer';
+import { importOffersCommand } from './import/import-offers-command';
 import { searchOffers } from './search-offers';
 import { pruneVocabularyJob } from './search/vocabulary';
 import { getStaffOffer, listStaffOffers } from './staff-offers';
@@ -33,4 +34,5 @@ export const offersFeature: Feature = {
     ),
   ],
   jobs: [pruneVocabularyJob],
+  commands: [importOffersCommand],
 };

@@ -1,8 +1,10 @@
+import { advancesErrorMessages } from '../features/advances/error-translations';
 import { applicationsStaffTranslations } from '../features/applications/staff/translations';
 import {
   applicationsErrorMessages,
   applicationsTranslations,
 } from '../features/applications/translations';
+import { assignmentsErrorMessages } from '../features/assignments/error-translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
@@ -10,6 +12,7 @@ import { communesErrorMessages, communesTranslations } from '../features/commune
 import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations';
 import { documentsStaffTranslations } from '../features/documents/staff/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
+import { evaluationsErrorMessages } from '../features/evaluations/error-translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
@@ -19,6 +22,7 @@ import { offersErrorMessages, offersTranslations } from '../features/offers/tran
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { profileTranslations } from '../features/profile/translations';
 import { settingsTranslations } from '../features/settings/translations';
+import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
 import { navigationTranslations } from '../navigation/translations';
 import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
@@ -48,15 +52,19 @@ export const namespaces = {
 };
 
 export const errorMessages = {
+  ...advancesErrorMessages,
   ...applicationsErrorMessages,
+  ...assignmentsErrorMessages,
   ...authErrorMessages,
   ...branchesErrorMessages,
   ...captureErrorMessages,
   ...communesErrorMessages,
   ...cvsErrorMessages,
   ...documentsErrorMessages,
+  ...evaluationsErrorMessages,
   ...filesErrorMessages,
   ...offersErrorMessages,
   ...peopleErrorMessages,
+  ...timeEntriesErrorMessages,
   ...commonErrorMessages,
 };

@@ -1,31 +1,39 @@
+import type { AdvancesTables } from '../features/advances/tables';
 import type { ApplicationsTables } from '../features/applications/tables';
+import type { AssignmentsTables } from '../features/assignments/tables';
 import type { AuditTables } from '../features/audit/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { BranchesTables } from '../features/branches/tables';
 import type { CommunesTables } from '../features/communes/tables';
 import type { CvsTables } from '../features/cvs/tables';
 import type { DocumentsTables } from '../features/documents/tables';
+import type { EvaluationsTables } from '../features/evaluations/tables';
 import type { FilesTables } from '../features/files/tables';
 import type { MessagesTables } from '../features/messages/tables';
 import type { NotificationsTables } from '../features/notifications/tables';
 import type { OffersTables } from '../features/offers/tables';
 import type { ProfileTables } from '../features/profile/tables';
 import type { PushTables } from '../features/push/tables';
+import type { TimeEntriesTables } from '../features/time-entries/tables';
 import type { IdempotencyTables } from './idempotency';
 
 export interface Tables
   extends
+    AdvancesTables,
     ApplicationsTables,
+    AssignmentsTables,
     AuditTables,
     AuthTables,
     BranchesTables,
     CommunesTables,
     CvsTables,
     DocumentsTables,
+    EvaluationsTables,
     FilesTables,
     MessagesTables,
     NotificationsTables,
     OffersTables,
     ProfileTables,
     PushTables,
+    TimeEntriesTables,
     IdempotencyTables {}

@@ -1,11 +1,14 @@
 import type { Feature } from '../feature';
+import { advancesFeature } from './advances/routes';
 import { applicationsFeature } from './applications/routes';
+import { assignmentsFeature } from './assignments/routes';
 import { authFeature } from './auth/routes';
 import { branchesFeature } from './branches/routes';
 import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
 import { cvsFeature } from './cvs/routes';
 import { documentsFeature } from './documents/routes';
+import { evaluationsFeature } from './evaluations/routes';
 import { filesFeature } from './files/routes';
 import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
@@ -13,15 +16,19 @@ import { offersFeature } from './offers/routes';
 import { peopleFeature } from './people/routes';
 import { profileFeature } from './profile/routes';
 import { pushFeature } from './push/routes';
+import { timeEntriesFeature } from './time-entries/routes';
 
 export const features: Feature[] = [
+  advancesFeature,
   applicationsFeature,
+  assignmentsFeature,
   authFeature,
   branchesFeature,
   communesFeature,
   configFeature,
   cvsFeature,
   documentsFeature,
+  evaluationsFeature,
   filesFeature,
   messagesFeature,
   notificationsFeature,
@@ -29,4 +36,5 @@ export const features: Feature[] = [
   peopleFeature,
   profileFeature,
   pushFeature,
+  timeEntriesFeature,
 ];

@@ -1,11 +1,14 @@
 import type { CommonErrorCode } from '../api/errors';
+import { advancesRoutes, type AdvancesErrorCode } from './advances/routes';
 import { applicationsRoutes, type ApplicationsErrorCode } from './applications/routes';
+import { assignmentsRoutes, type AssignmentsErrorCode } from './assignments/routes';
 import { authRoutes, type AuthErrorCode } from './auth/routes';
 import { branchesRoutes, type BranchesErrorCode } from './branches/routes';
 import { communesRoutes, type CommunesErrorCode } from './communes/routes';
 import { configRoutes } from './config/routes';
 import { cvsRoutes, type CvsErrorCode } from './cvs/routes';
 import { documentsRoutes, type DocumentsErrorCode } from './documents/routes';
+import { evaluationsRoutes, type EvaluationsErrorCode } from './evaluations/routes';
 import { filesRoutes, type FilesErrorCode } from './files/routes';
 import { messagesRoutes } from './messages/routes';
 import { notificationsRoutes } from './notifications/routes';
@@ -13,14 +16,18 @@ import { offersRoutes, type OffersErrorCode } from './offers/routes';
 import { peopleRoutes, type PeopleErrorCode } from './people/routes';
 import { profileRoutes } from './profile/routes';
 import { pushRoutes } from './push/routes';
+import { timeEntriesRoutes, type TimeEntriesErrorCode } from './time-entries/routes';
 
+export * from './advances';
 export * from './applications';
+export * from './assignments';
 export * from './auth';
 export * from './branches';
 export * from './communes';
 export * from './config';
 export * from './cvs';
 export * from './documents';
+export * from './evaluations';
 export * from './files';
 export * from './messages';
 export * from './notifications';
@@ -28,15 +35,19 @@ export * from './offers';
 export * from './people';
 export * from './profile';
 export * from './push';
+export * from './time-entries';
 
 export const apiRoutes = {
+  ...advancesRoutes,
   ...applicationsRoutes,
+  ...assignmentsRoutes,
   ...authRoutes,
   ...branchesRoutes,
   ...communesRoutes,
   ...configRoutes,
   ...cvsRoutes,
   ...documentsRoutes,
+  ...evaluationsRoutes,
   ...filesRoutes,
   ...messagesRoutes,
   ...notificationsRoutes,
@@ -44,16 +55,21 @@ export const apiRoutes = {
   ...peopleRoutes,
   ...profileRoutes,
   ...pushRoutes,
+  ...timeEntriesRoutes,
 };
 
 export type ErrorCode =
   | CommonErrorCode
+  | AdvancesErrorCode
   | ApplicationsErrorCode
+  | AssignmentsErrorCode
   | AuthErrorCode
   | BranchesErrorCode
   | CommunesErrorCode
   | CvsErrorCode
   | DocumentsErrorCode
+  | EvaluationsErrorCode
   | FilesErrorCode
   | OffersErrorCode
-  | PeopleErrorCode;
+  | PeopleErrorCode
+  | TimeEntriesErrorCode;

@@ -9,6 +9,10 @@ import { applicationsMigration } from './006-applications';
 import { documentsMigration } from './007-documents';
 import { messagesMigration } from './008-messages';
 import { pushMigration } from './009-push';
+import { assignmentsMigration } from './010-assignments';
+import { timeEntriesMigration } from './011-time-entries';
+import { advancesMigration } from './012-advances';
+import { evaluationsMigration } from './013-evaluations';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
@@ -21,4 +25,8 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '007-documents': documentsMigration,
   '008-messages': messagesMigration,
   '009-push': pushMigration,
+  '010-assignments': assignmentsMigration,
+  '011-time-entries': timeEntriesMigration,
+  '012-advances': advancesMigration,
+  '013-evaluations': evaluationsMigration,
 };

@@ -1,0 +1,41 @@
+import { formatDate, type Locale, type Localized } from '@relais/contracts';
+
+import { recordDecision, type DecisionContext } from '../assignments/worker-records';
+import type { ManagedUser } from '../auth/staff-access';
+import type { TimeEntryRow } from './tables';
+
+const NOTIFICATION_TITLES = {
+  entered: { fr: 'Heures saisies par votre agence', en: 'Hours entered by your branch' },
+  approved: { fr: 'Heures validées', en: 'Hours approved' },
+  corrected: { fr: 'Heures corrigées', en: 'Hours corrected' },
+  rejected: { fr: 'Heures refusées', en: 'Hours rejected' },
+} satisfies Record<string, Localized<string>>;
+
+/** Writes one audit event an entry, and one notification for them all. */
+export function recordTimeEntryDecision(
+  context: DecisionContext,
+  worker: ManagedUser,
+  timeEntries: Pick<TimeEntryRow, 'id' | 'workDate'>[],
+  decision: keyof typeof NOTIFICATION_TITLES,
+): Promise<void> {
+  const workDates = timeEntries.map(({ workDate }) => workDate);
+  const firstDate = workDates.reduce((first, date) => (date < first ? date : first));
+  const lastDate = workDates.reduce((last, date) => (date > last ? date : last));
+  const createText = (locale: Locale): { title: string; body: string } => ({
+    title: NOTIFICATION_TITLES[decision][locale],
+    body: [...new Set([firstDate, lastDate])]
+      .map((date) => formatDate(locale, date, 'dayMonthLong'))
+      .join(' – '),
+  });
+  return recordDecision(context, worker, {
+    action: `time_entry.${decision}`,
+    resourceIds: timeEntries.map(({ id }) => id),
+    topics: ['time_entries'],
+    notification: {
+      type: `time_entry_${decision}`,
+      category: 'assignments',
+      path: `/hours?date=${lastDate}`,
+      texts: { fr: createText('fr'), en: createText('en') },
+    },
+  });
+}

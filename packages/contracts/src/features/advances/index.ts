@@ -1,0 +1,3 @@
+export * from './advance-rules';
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,110 @@
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../api/common-schemas';
+import { defineRoute } from '../../api/route';
+import { decisionReasonSchema } from '../time-entries';
+import {
+  advanceEligibilitySchema,
+  advanceReviewSchema,
+  advanceSchema,
+  approveAdvanceSchema,
+  requestAdvanceSchema,
+  staffAdvanceSchema,
+  staffAdvancesQuerySchema,
+} from './schemas';
+
+export type AdvancesErrorCode =
+  'advance_already_open' | 'advance_exceeds_approved_hours' | 'advance_status_changed';
+
+export const advancesRoutes = {
+  getAdvanceEligibility: defineRoute({
+    method: 'GET',
+    path: '/v1/advances/eligibility',
+    summary: "Get this week's maximum advance and its calculation",
+    allowedRoles: ['temp'],
+    topics: ['advances', 'time_entries', 'assignments'],
+    response: advanceEligibilitySchema,
+  }),
+  listAdvances: defineRoute({
+    method: 'GET',
+    path: '/v1/advances',
+    summary: "List the user's advances, newest first",
+    allowedRoles: ['temp'],
+    topics: ['advances'],
+    query: pageQuerySchema,
+    response: createPageSchema(advanceSchema),
+  }),
+  getAdvance: defineRoute({
+    method: 'GET',
+    path: '/v1/advances/:id',
+    summary: "Get one of the user's advances",
+    allowedRoles: ['temp'],
+    topics: ['advances'],
+    params: idParamsSchema,
+    response: advanceSchema,
+  }),
+  requestAdvance: defineRoute({
+    method: 'POST',
+    path: '/v1/advances',
+    summary: "Request an advance on this week's pay",
+    allowedRoles: ['temp'],
+    topics: ['advances'],
+    body: requestAdvanceSchema,
+    response: advanceSchema,
+    successStatus: 201,
+  }),
+  cancelAdvance: defineRoute({
+    method: 'POST',
+    path: '/v1/advances/:id/cancel',
+    summary: 'Cancel an advance while it is requested',
+    allowedRoles: ['temp'],
+    topics: ['advances'],
+    params: idParamsSchema,
+    response: advanceSchema,
+  }),
+  listStaffAdvances: defineRoute({
+    method: 'GET',
+    path: '/v1/staff/advances',
+    summary: "List the advances of the staff member's branches; open stages come oldest first",
+    allowedRoles: ['staff'],
+    topics: ['advances', 'time_entries'],
+    query: staffAdvancesQuerySchema,
+    response: createPageSchema(staffAdvanceSchema),
+  }),
+  getAdvanceReview: defineRoute({
+    method: 'GET',
+    path: '/v1/staff/advances/:id',
+    summary: "Get an advance with its week's hours and calculation",
+    allowedRoles: ['staff'],
+    topics: ['advances', 'time_entries', 'assignments'],
+    params: idParamsSchema,
+    response: advanceReviewSchema,
+  }),
+  approveAdvance: defineRoute({
+    method: 'POST',
+    path: '/v1/staff/advances/:id/approve',
+    summary: 'Approve a requested advance that approved hours cover',
+    allowedRoles: ['staff'],
+    topics: ['advances', 'time_entries'],
+    params: idParamsSchema,
+    body: approveAdvanceSchema,
+    response: advanceSchema,
+  }),
+  refuseAdvance: defineRoute({
+    method: 'POST',
+    path: '/v1/staff/advances/:id/refuse',
+    summary: 'Refuse a requested advance with a reason',
+    allowedRoles: ['staff'],
+    topics: ['advances'],
+    params: idParamsSchema,
+    body: decisionReasonSchema,
+    response: advanceSchema,
+  }),
+  markAdvancePaid: defineRoute({
+    method: 'POST',
+    path: '/v1/staff/advances/:id/mark-paid',
+    summary: 'Record the payment of an approved advance',
+    allowedRoles: ['staff'],
+    topics: ['advances'],
+    params: idParamsSchema,
+    response: advanceSchema,
+  }),
+};

@@ -1,0 +1,4 @@
+export * from './assignment-rules';
+export * from './routes';
+export * from './schemas';
+export * from './shifts';

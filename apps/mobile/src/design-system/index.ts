@@ -4,6 +4,7 @@ export * from './controls/filter-chip';
 export * from './controls/icon-button';
 export * from './controls/radius-slider';
 export * from './controls/segmented-control';
+export * from './controls/star-rating';
 export * from './controls/switch-row';
 export * from './controls/text-link';
 export * from './display/avatar';

@@ -1,10 +1,14 @@
 import { advancesErrorMessages } from '../features/advances/error-translations';
+import { advancesStaffTranslations } from '../features/advances/staff/translations';
+import { advancesTranslations } from '../features/advances/translations';
 import { applicationsStaffTranslations } from '../features/applications/staff/translations';
 import {
   applicationsErrorMessages,
   applicationsTranslations,
 } from '../features/applications/translations';
 import { assignmentsErrorMessages } from '../features/assignments/error-translations';
+import { assignmentsStaffTranslations } from '../features/assignments/staff/translations';
+import { assignmentsTranslations } from '../features/assignments/translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
@@ -13,6 +17,8 @@ import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations'
 import { documentsStaffTranslations } from '../features/documents/staff/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
 import { evaluationsErrorMessages } from '../features/evaluations/error-translations';
+import { evaluationsStaffTranslations } from '../features/evaluations/staff/translations';
+import { evaluationsTranslations } from '../features/evaluations/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
@@ -23,13 +29,19 @@ import { peopleErrorMessages, peopleTranslations } from '../features/people/staf
 import { profileTranslations } from '../features/profile/translations';
 import { settingsTranslations } from '../features/settings/translations';
 import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
+import { timeEntriesStaffTranslations } from '../features/time-entries/staff/translations';
+import { timeEntriesTranslations } from '../features/time-entries/translations';
 import { navigationTranslations } from '../navigation/translations';
 import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
 
 export const namespaces = {
+  advancesStaff: advancesStaffTranslations,
+  advances: advancesTranslations,
   applicationsStaff: applicationsStaffTranslations,
   applications: applicationsTranslations,
+  assignmentsStaff: assignmentsStaffTranslations,
+  assignments: assignmentsTranslations,
   auth: authTranslations,
   branches: branchesTranslations,
   capture: captureTranslations,
@@ -37,6 +49,8 @@ export const namespaces = {
   cvs: cvsTranslations,
   documentsStaff: documentsStaffTranslations,
   documents: documentsTranslations,
+  evaluationsStaff: evaluationsStaffTranslations,
+  evaluations: evaluationsTranslations,
   files: filesTranslations,
   home: homeTranslations,
   notifications: notificationsTranslations,
@@ -46,6 +60,8 @@ export const namespaces = {
   people: peopleTranslations,
   profile: profileTranslations,
   settings: settingsTranslations,
+  timeEntriesStaff: timeEntriesStaffTranslations,
+  timeEntries: timeEntriesTranslations,
   common: commonTranslations,
   navigation: navigationTranslations,
   offline: offlineTranslations,

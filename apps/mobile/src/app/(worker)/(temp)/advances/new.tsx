@@ -1,0 +1,1 @@
+export { AdvanceRequestScreen as default } from '../../../../features/advances/advance-request-screen';

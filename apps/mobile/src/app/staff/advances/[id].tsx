@@ -1,0 +1,1 @@
+export { AdvanceReviewScreen as default } from '../../../features/advances/staff/advance-review-screen';

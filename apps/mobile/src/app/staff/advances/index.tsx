@@ -1,0 +1,1 @@
+export { AdvanceQueueScreen as default } from '../../../features/advances/staff/advance-queue-screen';

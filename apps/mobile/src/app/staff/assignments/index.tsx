@@ -1,0 +1,1 @@
+export { StaffAssignmentListScreen as default } from '../../../features/assignments/staff/staff-assignment-list-screen';

@@ -1,0 +1,1 @@
+export { ClientEvaluationsScreen as default } from '../../../features/evaluations/staff/client-evaluations-screen';

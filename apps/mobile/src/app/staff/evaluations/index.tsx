@@ -1,0 +1,1 @@
+export { ClientRatingListScreen as default } from '../../../features/evaluations/staff/client-rating-list-screen';

@@ -1,0 +1,1 @@
+export { StaffTimesheetScreen as default } from '../../../features/time-entries/staff/staff-timesheet-screen';

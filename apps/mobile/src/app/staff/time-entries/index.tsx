@@ -1,0 +1,1 @@
+export { HoursQueueScreen as default } from '../../../features/time-entries/staff/hours-queue-screen';

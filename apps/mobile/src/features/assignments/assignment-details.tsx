@@ -1,0 +1,126 @@
+import {
+  addCalendarDays,
+  capitalizeText,
+  formatPhoneNumber,
+  getWeekStart,
+  type Assignment,
+  type UsualHours,
+} from '@relais/contracts';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  HeroCard,
+  HeroFacts,
+  IconTile,
+  ListCard,
+  ListRow,
+  Section,
+  Text,
+  useToasts,
+} from '../../design-system';
+import { useFormats } from '../../i18n/use-formats';
+import { useServices } from '../../runtime/use-services';
+import { formatShiftTimes, formatWorkplace, useAssignmentFormats } from './use-assignment-formats';
+
+interface AssignmentHeroProps {
+  assignment: Assignment;
+  extraFacts?: { label: string; value: string }[];
+  children?: ReactNode;
+}
+
+export function AssignmentHero({
+  assignment,
+  extraFacts = [],
+  children,
+}: AssignmentHeroProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { formatShortPeriod, formatHourlyRate } = useAssignmentFormats();
+  return (
+    <HeroCard
+      heading={{
+        overline: t(`statuses.${assignment.status}`),
+        title: assignment.jobTitle,
+        subtitle: formatWorkplace(assignment),
+      }}
+    >
+      <HeroFacts
+        facts={[
+          { label: t('facts.period'), value: formatShortPeriod(assignment) },
+          { label: t('facts.rate'), value: formatHourlyRate(assignment.hourlyRateCents) },
+          ...extraFacts,
+        ]}
+      />
+      {children}
+    </HeroCard>
+  );
+}
+
+function UsualHoursRow({ usualHours }: { usualHours: UsualHours }): ReactElement {
+  const { today, formatDate } = useFormats();
+  const { formatShiftDetails } = useAssignmentFormats();
+  const weekdayNames = usualHours.isoWeekdays.map((isoWeekday) =>
+    formatDate(addCalendarDays(getWeekStart(today), isoWeekday - 1), 'weekday'),
+  );
+  return (
+    <ListRow
+      leading={<IconTile icon={Clock} />}
+      title={formatShiftTimes(usualHours)}
+      subtitle={`${capitalizeText(weekdayNames.join(', '))}\n${formatShiftDetails(usualHours)}`}
+    />
+  );
+}
+
+/** Usual hours, address, contact and instructions: those that the assignment has. */
+export function AssignmentPracticalDetails({
+  assignment,
+}: {
+  assignment: Assignment;
+}): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { links } = useServices();
+  const { showError } = useToasts();
+  const { usualHours, address, city, contactName, contactPhone, instructions } = assignment;
+  const fullAddress = [address, city].filter(Boolean).join(', ');
+  const contact = [contactName, contactPhone && formatPhoneNumber(contactPhone)]
+    .filter(Boolean)
+    .join('\n');
+  const callContact = (): void => void links.openUrl(`tel:${contactPhone}`).catch(showError);
+
+  return (
+    <>
+      {!!(usualHours || address || contact) && (
+        <ListCard>
+          {usualHours && <UsualHoursRow usualHours={usualHours} />}
+          {!!address && (
+            <ListRow
+              leading={<IconTile icon={MapPin} />}
+              title={t('directions')}
+              subtitle={fullAddress}
+              onPress={() => void links.openDirections(fullAddress).catch(showError)}
+            />
+          )}
+          {!!contact && (
+            <ListRow
+              leading={<IconTile icon={Phone} />}
+              title={t('contact')}
+              subtitle={contact}
+              onPress={contactPhone ? callContact : undefined}
+            />
+          )}
+        </ListCard>
+      )}
+      {!!instructions && (
+        <Section title={t('instructions')}>
+          <Card>
+            <Text selectable>{instructions}</Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../design-system';
+
+export function PersonLinkButton({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation('assignmentsStaff');
+  return (
+    <IconButton
+      icon={UserRound}
+      label={t('viewPerson')}
+      onPress={() => router.push(`/staff/people/${userId}`)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { defineTranslations } from '../../i18n/define-translations';
+
+export const evaluationsTranslations = defineTranslations({
+  fr: {
+    title: 'Évaluer ma mission',
+    endedOn: 'Terminée le {{date}}',
+    endsOn: 'Se termine le {{date}}',
+    overallTitle: 'Votre avis général',
+    criteria: {
+      overall: 'Avis général',
+      workplace: 'Lieu de travail',
+      safety: 'Sécurité',
+      support: 'Suivi de l’agence',
+    },
+    verdicts: {
+      veryPoor: 'Très décevant',
+      poor: 'Décevant',
+      fair: 'Correct',
+      good: 'Très bien',
+      excellent: 'Excellent',
+    },
+    score: '{{score}} sur 5',
+    criterionScore: '{{criterion}} : {{score}} sur 5',
+    chooseScore: 'Touchez une étoile',
+    comment: 'Commentaire (facultatif)',
+    hint: 'Votre avis est transmis à votre agence. Une fois envoyé, il est définitif.',
+    submit: 'Envoyer mon évaluation',
+    submitted: 'Merci ! Votre évaluation est envoyée.',
+  },
+  en: {
+    title: 'Evaluate my assignment',
+    endedOn: 'Ended on {{date}}',
+    endsOn: 'Ends on {{date}}',
+    overallTitle: 'Your overall opinion',
+    criteria: {
+      overall: 'Overall',
+      workplace: 'Workplace',
+      safety: 'Safety',
+      support: 'Agency support',
+    },
+    verdicts: {
+      veryPoor: 'Very poor',
+      poor: 'Poor',
+      fair: 'Fair',
+      good: 'Very good',
+      excellent: 'Excellent',
+    },
+    score: '{{score}} out of 5',
+    criterionScore: '{{criterion}}: {{score}} out of 5',
+    chooseScore: 'Tap a star',
+    comment: 'Comment (optional)',
+    hint: 'Your evaluation goes to your branch. Once sent, it is final.',
+    submit: 'Send my evaluation',
+    submitted: 'Thank you! Your evaluation was sent.',
+  },
+});

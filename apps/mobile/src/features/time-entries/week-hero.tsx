@@ -1,0 +1,99 @@
+import {
+  addCalendarDays,
+  calculatePayCents,
+  getWeekStart,
+  groupPayLines,
+  isCountedTimeEntry,
+  type Timesheet,
+} from '@relais/contracts';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  HeroCard,
+  IconButton,
+  MIN_TARGET_SIZE,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../design-system';
+import { useFormats } from '../../i18n/use-formats';
+import { useAssignmentFormats } from '../assignments/use-assignment-formats';
+import type { WeekNavigation } from './use-week-navigation';
+
+function WeekTotals({ timesheet }: { timesheet: Timesheet }): ReactElement {
+  const { t } = useTranslation('timeEntries');
+  const { formatDuration, formatMoney } = useFormats();
+  const { formatHourlyRate } = useAssignmentFormats();
+  const { workedMinutes, plannedMinutes, timeEntries } = timesheet;
+  const payLines = groupPayLines(timeEntries.filter(isCountedTimeEntry));
+  const singleRateCents = payLines.length === 1 ? payLines[0]?.hourlyRateCents : undefined;
+  return (
+    <>
+      <Row gap={8} justify="space-between" align="flex-end" isWrapping>
+        <Column accessible>
+          <Text variant="displayLarge" color="accent">
+            {formatDuration(workedMinutes)}
+          </Text>
+          <Text variant="label" color="onBrandSecondary">
+            {plannedMinutes > 0
+              ? t('ofPlanned', { duration: formatDuration(plannedMinutes) })
+              : t('worked')}
+          </Text>
+        </Column>
+        <Column accessible gap={2} align="flex-end" style={{ flexGrow: 1, flexBasis: 96 }}>
+          <Text variant="titleMedium" color="onBrand">
+            {formatMoney(calculatePayCents(payLines))}
+          </Text>
+          <Text variant="label" color="onBrandSecondary" align="right">
+            {singleRateCents
+              ? t('grossAtRate', { rate: formatHourlyRate(singleRateCents) })
+              : t('gross')}
+          </Text>
+        </Column>
+      </Row>
+      {plannedMinutes > 0 && (
+        <ProgressBar isOnBrand label={t('worked')} fraction={workedMinutes / plannedMinutes} />
+      )}
+    </>
+  );
+}
+
+export function WeekHero({
+  weekStart,
+  onChangeWeek,
+  timesheet,
+}: WeekNavigation & { timesheet?: Timesheet }): ReactElement {
+  const { t } = useTranslation('timeEntries');
+  const { today } = useFormats();
+  const { formatWeek } = useAssignmentFormats();
+  return (
+    <HeroCard>
+      <Row gap={4} style={{ margin: -8, marginBottom: -4 }}>
+        <IconButton
+          variant="onBrand"
+          icon={ChevronLeft}
+          label={t('previousWeek')}
+          onPress={() => onChangeWeek(addCalendarDays(weekStart, -7))}
+        />
+        <Text role="heading" variant="bodyStrong" color="onBrand" align="center" isFlexible>
+          {formatWeek(weekStart)}
+        </Text>
+        <Column style={{ width: MIN_TARGET_SIZE }}>
+          {weekStart < getWeekStart(today) && (
+            <IconButton
+              variant="onBrand"
+              icon={ChevronRight}
+              label={t('nextWeek')}
+              onPress={() => onChangeWeek(addCalendarDays(weekStart, 7))}
+            />
+          )}
+        </Column>
+      </Row>
+      {timesheet && <WeekTotals timesheet={timesheet} />}
+    </HeroCard>
+  );
+}

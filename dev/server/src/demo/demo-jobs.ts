@@ -1,0 +1,332 @@
+import type { Sector } from '@relais/contracts';
+
+export type DemoJob = [
+  title: string,
+  payMinCents: number,
+  tasks: string,
+  ...requirements: string[],
+];
+
+/** Invented jobs. */
+export const DEMO_JOBS: Record<Sector, DemoJob[]> = {
+  logistics: [
+    [
+      'Préparateur de commandes',
+      1280,
+      'Vous préparez et contrôlez les colis à la commande vocale, dans une équipe de huit personnes.',
+      'Six mois d’expérience en entrepôt',
+      'Port de charges jusqu’à 15 kg',
+    ],
+    [
+      'Cariste CACES 3',
+      1320,
+      'Vous déchargez les camions, rangez les palettes en hauteur et approvisionnez les zones de prélèvement.',
+      'CACES R489 catégorie 3 valide',
+      'Visite médicale à jour',
+    ],
+    [
+      'Magasinier',
+      1300,
+      'Vous réceptionnez les pièces, tenez le stock à jour sur tablette et servez les ateliers.',
+      'À l’aise avec un logiciel de stock',
+      'Sens de l’organisation',
+    ],
+    [
+      'Agent de quai',
+      1270,
+      'Vous triez les colis par tournée et chargez les remorques avant les départs.',
+      'Débutant accepté',
+      'Ponctualité',
+    ],
+    [
+      'Manutentionnaire',
+      1260,
+      'Vous videz les conteneurs, montez les palettes et les filmez pour l’expédition.',
+      'Débutant accepté',
+      'Chaussures de sécurité fournies',
+    ],
+    [
+      'Inventoriste',
+      1260,
+      'Vous comptez les articles au scanner, allée par allée, et signalez les écarts.',
+      'Rigueur et concentration',
+    ],
+  ],
+  industry: [
+    [
+      'Opérateur de production',
+      1310,
+      'Vous alimentez une ligne automatisée, contrôlez les pièces et renseignez les fiches de suivi.',
+      'Première expérience en usine',
+      'Respect des consignes de sécurité',
+    ],
+    [
+      'Agent de conditionnement',
+      1260,
+      'Vous mettez les produits en étui, vérifiez les étiquettes et préparez les cartons.',
+      'Débutant accepté',
+      'Station debout prolongée',
+    ],
+    [
+      'Soudeur TIG',
+      1550,
+      'Vous assemblez des ensembles en inox d’après les plans et contrôlez vos cordons.',
+      'Licence TIG à jour',
+      'Lecture de plans',
+    ],
+    [
+      'Conducteur de ligne de conditionnement pharmaceutique en salle blanche',
+      1480,
+      'Vous réglez la ligne, menez les changements de format et complétez les dossiers de lot.',
+      'Connaissance des bonnes pratiques de fabrication',
+      'Deux ans d’expérience',
+    ],
+    [
+      'Contrôleur qualité',
+      1420,
+      'Vous mesurez les pièces en sortie d’usinage et isolez les lots non conformes.',
+      'Usage du pied à coulisse et du micromètre',
+    ],
+  ],
+  construction: [
+    [
+      'Maçon',
+      1450,
+      'Vous montez les murs, coffrez et coulez les dalles d’un programme de vingt logements.',
+      'CAP ou trois ans de chantier',
+      'Carte BTP',
+    ],
+    [
+      'Manœuvre',
+      1260,
+      'Vous approvisionnez les compagnons, préparez le mortier et gardez le chantier propre.',
+      'Débutant accepté',
+      'Travail en extérieur',
+    ],
+    [
+      'Électricien du bâtiment',
+      1480,
+      'Vous tirez les câbles, posez l’appareillage et raccordez les tableaux de bureaux rénovés.',
+      'Habilitation B1V',
+      'Lecture de schémas',
+    ],
+    [
+      'Peintre en bâtiment',
+      1380,
+      'Vous préparez les supports et réalisez les finitions dans des logements neufs.',
+      'Un an d’expérience',
+      'Soin du détail',
+    ],
+  ],
+  hospitality: [
+    [
+      'Commis de cuisine',
+      1270,
+      'Vous assurez la mise en place et dressez les entrées d’un service de 120 couverts.',
+      'Bases de l’hygiène alimentaire',
+      'Esprit d’équipe',
+    ],
+    [
+      'Serveur',
+      1280,
+      'Vous accueillez les clients, tenez un rang de huit tables et encaissez.',
+      'Port du plateau',
+      'Anglais apprécié',
+    ],
+    [
+      'Réceptionniste',
+      1340,
+      'Vous gérez les arrivées, les départs et les réservations d’un hôtel de 60 chambres.',
+      'Anglais courant',
+      'Sens de l’accueil',
+    ],
+    [
+      'Plongeur',
+      1260,
+      'Vous lavez la vaisselle et la batterie de cuisine, puis remettez les postes en état.',
+      'Débutant accepté',
+    ],
+  ],
+  transport: [
+    [
+      'Chauffeur-livreur',
+      1290,
+      'Vous livrez une soixantaine de clients par jour en utilitaire électrique.',
+      'Permis B depuis deux ans',
+      'Bon contact avec la clientèle',
+    ],
+    [
+      'Conducteur poids lourd',
+      1420,
+      'Vous assurez une tournée régionale en porteur, avec retour au dépôt chaque soir.',
+      'Permis C et carte conducteur',
+      'FIMO ou FCO à jour',
+    ],
+    [
+      'Déménageur',
+      1280,
+      'Vous emballez, chargez et remontez le mobilier de particuliers, en équipe de trois.',
+      'Port de charges lourdes',
+      'Permis B apprécié',
+    ],
+  ],
+  retail: [
+    [
+      'Employé de rayon',
+      1260,
+      'Vous remplissez les rayons, vérifiez les dates et renseignez les clients.',
+      'Débutant accepté',
+      'Disponible le samedi',
+    ],
+    [
+      'Hôte de caisse',
+      1260,
+      'Vous encaissez les achats et accompagnez les clients aux caisses automatiques.',
+      'Sens du service',
+      'Rigueur',
+    ],
+    [
+      'Conseiller de vente',
+      1300,
+      'Vous conseillez les clients du rayon maison et mettez les nouveautés en valeur.',
+      'Première expérience en magasin',
+    ],
+  ],
+  healthcare: [
+    [
+      'Aide-soignant',
+      1450,
+      'Vous accompagnez douze résidents pour la toilette, les repas et les activités.',
+      'Diplôme d’État d’aide-soignant',
+      'Vaccinations à jour',
+    ],
+    [
+      'Infirmier',
+      2050,
+      'Vous réalisez les soins et les transmissions d’une unité de 28 lits.',
+      'Diplôme d’État d’infirmier',
+      'Inscription à l’Ordre',
+    ],
+    [
+      'Agent de service hospitalier',
+      1280,
+      'Vous désinfectez les chambres et distribuez les repas.',
+      'Connaissance des protocoles d’hygiène',
+    ],
+  ],
+  office: [
+    [
+      'Assistant administratif',
+      1350,
+      'Vous traitez le courrier, saisissez les dossiers et tenez l’agenda du service.',
+      'Maîtrise de Word et d’Excel',
+      'Bonne orthographe',
+    ],
+    [
+      'Téléconseiller',
+      1290,
+      'Vous répondez aux clients par téléphone et par écrit, après deux semaines de formation.',
+      'Aisance à l’oral',
+      'Débutant accepté',
+    ],
+    [
+      'Comptable fournisseurs',
+      1650,
+      'Vous enregistrez les factures, préparez les règlements et participez aux clôtures.',
+      'BTS comptabilité et gestion',
+      'Deux ans d’expérience',
+    ],
+  ],
+  maintenance: [
+    [
+      'Technicien de maintenance',
+      1680,
+      'Vous dépannez les convoyeurs et planifiez l’entretien préventif du site.',
+      'Bac pro ou BTS en maintenance',
+      'Habilitation BR',
+    ],
+    [
+      'Mécanicien automobile',
+      1480,
+      'Vous révisez une flotte d’utilitaires : freinage, distribution et diagnostic.',
+      'CAP en mécanique',
+      'Permis B',
+    ],
+  ],
+  personal_services: [
+    [
+      'Employé de ménage',
+      1260,
+      'Vous entretenez le logement et le linge de particuliers, dans un même quartier.',
+      'Autonomie et discrétion',
+    ],
+    [
+      'Auxiliaire de vie',
+      1320,
+      'Vous aidez des personnes âgées à leur domicile : lever, repas et sorties.',
+      'Diplôme DEAES ou trois ans d’expérience',
+    ],
+  ],
+  agriculture: [
+    [
+      'Ouvrier paysagiste',
+      1300,
+      'Vous plantez, taillez et entretenez les espaces verts de résidences.',
+      'Usage du taille-haie',
+      'Permis B apprécié',
+    ],
+    [
+      'Ouvrier horticole',
+      1260,
+      'Vous rempotez et arrosez les plants sous serre, puis préparez les chariots.',
+      'Débutant accepté',
+    ],
+  ],
+  information_technology: [
+    [
+      'Technicien support informatique',
+      1550,
+      'Vous résolvez les incidents de 300 utilisateurs et installez leurs postes.',
+      'Bac +2 en informatique',
+      'Pédagogie',
+    ],
+    [
+      'Développeur web',
+      2300,
+      'Vous faites évoluer un portail client au sein d’une équipe de cinq personnes.',
+      'Trois ans de TypeScript',
+      'Pratique des tests automatisés',
+    ],
+  ],
+  finance: [
+    [
+      'Gestionnaire de sinistres',
+      1580,
+      'Vous instruisez les dossiers habitation, de la déclaration au règlement.',
+      'BTS assurance',
+      'Qualités rédactionnelles',
+    ],
+    [
+      'Chargé d’accueil en agence',
+      1400,
+      'Vous accueillez les sociétaires, traitez les opérations courantes et fixez les rendez-vous.',
+      'Bac +2',
+      'Sens de la confidentialité',
+    ],
+  ],
+  arts_media: [
+    [
+      'Graphiste',
+      1700,
+      'Vous déclinez les affiches, programmes et visuels de la prochaine saison.',
+      'Maîtrise d’InDesign et d’Illustrator',
+      'Portfolio à présenter',
+    ],
+    [
+      'Monteur de stands',
+      1380,
+      'Vous montez les cloisons, l’éclairage et la signalétique de salons professionnels.',
+      'Usage de l’outillage électroportatif',
+    ],
+  ],
+};

@@ -1,6 +1,7 @@
 import { CONTENT_TYPES } from '@relais/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,8 @@ import {
 import { navigateBack } from '../../navigation/navigate-back';
 import { useQueuedItems } from '../../offline/use-upload-queue';
 import { useServices } from '../../runtime/use-services';
+import { usePageCapture } from '../capture/use-page-capture';
+import { CvCapture } from './cv-capture';
 import { CvThumbnail } from './cv-thumbnail';
 import { CurrentCvCard, PreviousCvs } from './cv-versions';
 import { QueuedCvCard } from './queued-cv-card';
@@ -67,6 +70,7 @@ export function CvScreen(): ReactElement {
   const { offerId } = useLocalSearchParams<{ offerId?: string }>();
   const { filePicker } = useServices();
   const enqueueCv = useEnqueueCv();
+  const capture = usePageCapture('cv');
   const queuedItems = useQueuedItems('createCv');
   const cvsQuery = useApiQuery('listCvs');
   const [currentCv, ...previousCvs] = cvsQuery.data?.items ?? [];
@@ -80,6 +84,8 @@ export function CvScreen(): ReactElement {
   });
   useReturnToOffer(!!offerId && !!currentCv);
 
+  if (capture.step !== 'closed') return <CvCapture capture={capture} />;
+
   const footer = (
     <>
       <ErrorBanner error={cvImport.error} />
@@ -88,6 +94,12 @@ export function CvScreen(): ReactElement {
         label={t(currentCv ? 'importNew' : 'importFirst')}
         isLoading={cvImport.isPending}
         onPress={cvImport.mutate}
+      />
+      <Button
+        variant="text"
+        icon={Camera}
+        label={t('photographPages')}
+        onPress={() => capture.openCamera(0)}
       />
     </>
   );

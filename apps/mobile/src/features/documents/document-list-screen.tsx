@@ -11,6 +11,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useApiQuery } from '../../api';
 import {
@@ -31,6 +32,9 @@ import { sortByUrgency } from './display-state';
 import { mergeQueuedDocuments, type DocumentEntry } from './document-entries';
 import { DocumentListRow } from './document-list-row';
 import { useCurrentTime } from './use-current-time';
+
+/** Below it, the title and the CV button's label do not fit on one line. */
+const MIN_CV_LABEL_WINDOW_WIDTH = 350;
 
 function EntryList({ entries }: { entries: DocumentEntry[] }): ReactElement {
   return (
@@ -91,6 +95,8 @@ export function DocumentListScreen(): ReactElement {
   const { t } = useTranslation('documents');
   const documentsQuery = useApiQuery('listDocuments');
   const headerVariant = useTabHeaderVariant('documents');
+  const { width, fontScale } = useWindowDimensions();
+  const hasCvLabel = headerVariant === 'root' && width / fontScale >= MIN_CV_LABEL_WINDOW_WIDTH;
   const cvAction = { icon: FileUser, label: t('cv'), onPress: () => router.push('/cv') };
 
   return (
@@ -98,7 +104,7 @@ export function DocumentListScreen(): ReactElement {
       title={t('title')}
       headerVariant={headerVariant}
       actions={
-        headerVariant === 'root' ? (
+        hasCvLabel ? (
           <Button variant="tonal" isCompact {...cvAction} />
         ) : (
           <IconButton {...cvAction} />

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../api';
-import { Button, ListSkeleton, QueryView, Screen } from '../../design-system';
+import { Button, ListSkeleton, QueryView, Screen, ScreenScrollView } from '../../design-system';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
 import { useQueuedItems } from '../../offline/use-upload-queue';
 import { ImportSourceSheet } from '../capture/import-source-sheet';
@@ -56,9 +56,15 @@ export function DocumentScreen(): ReactElement {
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      <QueryView query={documentsQuery} skeleton={<ListSkeleton rowCount={2} heroHeight={140} />}>
-        {() => <DocumentDetails entry={entry} />}
-      </QueryView>
+      {entry.queuedItem && !documentsQuery.data ? (
+        <ScreenScrollView>
+          <DocumentDetails entry={entry} />
+        </ScreenScrollView>
+      ) : (
+        <QueryView query={documentsQuery} skeleton={<ListSkeleton rowCount={2} heroHeight={140} />}>
+          {() => <DocumentDetails entry={entry} />}
+        </QueryView>
+      )}
       <ImportSourceSheet
         isOpen={isChoosingSource}
         onSelect={capture.importPages}

@@ -45,7 +45,7 @@ export const documentsTranslations = defineTranslations({
       },
     },
     detail: {
-      missing: 'Photographiez cette pièce ou importez-la. Votre agence la vérifiera.',
+      missing: 'Photographiez ou importez cette pièce. Votre agence la vérifiera.',
       pending:
         'Votre agence a bien reçu cette pièce. Vous recevrez une notification dès sa vérification.',
       valid: 'Votre agence a validé cette pièce. Vous pouvez la remplacer à tout moment.',

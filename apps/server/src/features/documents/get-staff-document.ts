@@ -19,7 +19,7 @@ export async function getStaffDocument(
     getDocumentVersion(database, timeZone, documentId),
     database
       .selectFrom('users')
-      .select(['id', 'firstName', 'lastName', 'role', 'postcode'])
+      .select(['id', 'firstName', 'lastName', 'postcode'])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
     listDocuments(services, { id: userId, timeZone }),

@@ -1,6 +1,5 @@
 import { array, number, object, string, type InferType } from 'yup';
 
-import { ROLES } from '../../api/route';
 import {
   createEnumSchema,
   createTextSchema,
@@ -78,7 +77,9 @@ export const approveDocumentSchema = object({ expiresAt: dateSchema.nullable() }
 export type ApproveDocumentRequest = InferType<typeof approveDocumentSchema>;
 
 export const rejectDocumentSchema = object({
-  reasonCode: createEnumSchema(DOCUMENT_REJECT_REASONS).required('reject_reason_required'),
+  reasonCode: string()
+    .oneOf(DOCUMENT_REJECT_REASONS, 'reject_reason_required')
+    .required('reject_reason_required'),
   comment: createTextSchema(500),
 });
 export type RejectDocumentRequest = InferType<typeof rejectDocumentSchema>;
@@ -90,7 +91,6 @@ export type StaffDocumentSummary = InferType<typeof staffDocumentSummarySchema>;
 
 export const staffDocumentSchema = documentVersionSchema.shape({
   user: personSummarySchema.shape({
-    role: createEnumSchema(ROLES).required(),
     postcode: nullableTextSchema,
   }),
   userDocuments: array(documentRowSchema).required(),

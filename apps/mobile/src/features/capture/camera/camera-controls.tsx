@@ -2,7 +2,7 @@ import { MAX_DOCUMENT_PAGE_COUNT } from '@relais/contracts';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {
@@ -17,6 +17,9 @@ import {
 } from '../../../design-system';
 import { PageThumbnail, THUMBNAIL_STYLE } from '../page-thumbnail';
 import type { PageCapture } from '../use-page-capture';
+
+/** A shorter window gives the height of the page slots to the preview. */
+const MIN_SLOTS_WINDOW_HEIGHT = 640;
 
 const SCALE_TO_THUMBNAIL = {
   animationName: { from: { opacity: 0.4, transform: [{ translateY: -240 }, { scale: 4 }] } },
@@ -84,13 +87,16 @@ export function CameraControls({
 }: CameraControlsProps): ReactElement {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
+  const hasSlots = useWindowDimensions().height >= MIN_SLOTS_WINDOW_HEIGHT;
   return (
     <Column gap={16} style={styles.controls}>
-      <Row gap={12} justify="center">
-        {Array.from({ length: MAX_DOCUMENT_PAGE_COUNT }, (_value, pageIndex) => (
-          <PageSlot key={pageIndex} capture={capture} pageIndex={pageIndex} />
-        ))}
-      </Row>
+      {hasSlots && (
+        <Row gap={12} justify="center">
+          {Array.from({ length: MAX_DOCUMENT_PAGE_COUNT }, (_value, pageIndex) => (
+            <PageSlot key={pageIndex} capture={capture} pageIndex={pageIndex} />
+          ))}{' '}
+        </Row>
+      )}
       <Row gap={12}>
         <Row isFlexible>
           <Button variant="outline" isCompact isFlexible label={t('import')} onPress={onImport} />

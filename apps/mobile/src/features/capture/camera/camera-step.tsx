@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import Zap from 'lucide-react-native/icons/zap';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Column,
@@ -21,6 +22,8 @@ import { CameraControls } from './camera-controls';
 import { CameraUnavailableScreen } from './camera-unavailable-screen';
 import { EdgeGuide, GuideHint } from './edge-guide';
 import { useCameraPermission } from './use-camera-permission';
+
+const LANDSCAPE_CONTROLS_WIDTH = 340;
 
 interface CameraStepProps {
   capture: PageCapture;
@@ -46,6 +49,8 @@ export function CameraStep({
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [guideFormat, setGuideFormat] = useState(defaultGuideFormat);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const pageNumber = capture.pageIndex + 1;
 
   const shutter = useMutation({
@@ -95,25 +100,29 @@ export function CameraStep({
         actions={torchButton}
         onBack={onBack}
       >
-        <Column isFlexible fill="surfaceMuted" onLayout={onLayout}>
-          {isGranted && (
-            <camera.CameraView
-              ref={cameraRef}
-              isTorchOn={isTorchOn}
-              onReady={() => setStatus('ready')}
-              onError={() => setStatus('failed')}
+        <Column isFlexible style={isLandscape && { flexDirection: 'row' }}>
+          <Column isFlexible fill="surfaceMuted" onLayout={onLayout}>
+            {isGranted && (
+              <camera.CameraView
+                ref={cameraRef}
+                isTorchOn={isTorchOn}
+                onReady={() => setStatus('ready')}
+                onError={() => setStatus('failed')}
+              />
+            )}
+            <EdgeGuide size={getGuideSize(guideFormat, previewSize)} />
+          </Column>
+          <Column justify="center" style={isLandscape && { width: LANDSCAPE_CONTROLS_WIDTH }}>
+            <GuideHint format={guideFormat} onChangeFormat={setGuideFormat} />
+            <CameraControls
+              capture={capture}
+              isShutterEnabled={status === 'ready' && !shutter.isPending}
+              isSavingPhoto={shutter.isPending}
+              onShutter={() => cameraRef.current && shutter.mutate(cameraRef.current)}
+              onImport={onImport}
             />
-          )}
-          <EdgeGuide size={getGuideSize(guideFormat, previewSize)} />
+          </Column>
         </Column>
-        <GuideHint format={guideFormat} onChangeFormat={setGuideFormat} />
-        <CameraControls
-          capture={capture}
-          isShutterEnabled={status === 'ready' && !shutter.isPending}
-          isSavingPhoto={shutter.isPending}
-          onShutter={() => cameraRef.current && shutter.mutate(cameraRef.current)}
-          onImport={onImport}
-        />
       </Screen>
     </ThemeProvider>
   );

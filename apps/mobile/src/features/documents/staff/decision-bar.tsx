@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useApiMutation } from '../../../api';
 import {
@@ -15,8 +16,9 @@ import {
   Row,
   useSchemaForm,
 } from '../../../design-system';
-import { useStaffLayout } from '../../../navigation/staff/use-staff-layout';
 import { RejectionFields } from './rejection-fields';
+
+const MIN_TABLET_SIDE = 700;
 
 interface DecisionBarProps {
   document: StaffDocument;
@@ -27,7 +29,8 @@ interface DecisionBarProps {
 /** A tablet shows the rejection fields in the bar; a phone shows them in a sheet. */
 export function DecisionBar({ document, expiresAt, onDecided }: DecisionBarProps): ReactElement {
   const { t } = useTranslation('documentsStaff');
-  const hasInlineFields = useStaffLayout().hasSidebar;
+  const { width, height } = useWindowDimensions();
+  const hasInlineFields = Math.min(width, height) >= MIN_TABLET_SIDE;
   const approval = useApiMutation('approveDocument');
   const rejection = useApiMutation('rejectDocument');
   const [isSheetOpen, setIsSheetOpen] = useState(false);

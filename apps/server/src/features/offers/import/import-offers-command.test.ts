@@ -77,6 +77,26 @@ it('gives an offer to the nearest branch', async () => {
   expect((await importOffer({ lieuTravail: { commune: '59350' } })).branchId).toBe(parisBranch.id);
 });
 
+it.each(['cariste H/F (H/F)', 'Cariste () (H/F)', '"Cariste F-H" (H/F)', 'Cariste - (H/F) -'])(
+  'cleans the title %j',
+  async (intitule) => {
+    expect((await importOffer({ intitule })).title).toBe('Cariste');
+  },
+);
+
+it('separates joined sentences', async () => {
+  const offer = await importOffer({ description: 'Vos missions :Trier.Ranger.' });
+
+  expect(offer.description).toBe('Vos missions :\nTrier.\nRanger.');
+});
+
+it.each([
+  ['0 An(s)', 'Débutant accepté'],
+  ['2 An(s)', 'Expérience de 2 ans'],
+])('writes experience %j as %j', async (experienceLibelle, expectedText) => {
+  expect((await importOffer({ experienceLibelle })).requirements).toEqual([expectedText]);
+});
+
 it('converts an HTML description to plain text', async () => {
   const offer = await importOffer({
     description: '<p>Vos t&acirc;ches&amp;nbsp;:</p><ul><li>trier</li></ul>R&D&lt;br /&gt;',

@@ -63,6 +63,7 @@ function getCommuneCode({ commune, libelle }: SourceOffer['lieuTravail']): strin
 
 /** `2 An(s)` and `Expérience exigée de 2 An(s)` become sentences with `2 ans`. */
 function formatExperience(label: string): string {
+  if (/\b0 (An|Mois)/i.test(label)) return 'Débutant accepté';
   return label
     .replace(
       /(\d+) An\(s\)/i,

@@ -33,7 +33,10 @@ export function createTextSchema(maxLength: number): StringSchema {
 export function createEnumSchema<const Value extends string>(
   values: readonly Value[],
 ): StringSchema<Value | undefined> {
-  return string<Value>().oneOf(values);
+  // An unset select field holds the empty string.
+  return string<Value>()
+    .transform(transformString((text) => text || undefined))
+    .oneOf(values);
 }
 
 /** A query parameter that may be repeated: `sector=retail&sector=office`. */

@@ -32,7 +32,7 @@ export function Text({
       style={[
         typography,
         { color: colors[color], textAlign: align, flexShrink: 1 },
-        isFlexible && { flex: 1 },
+        isFlexible && { flex: 1, minWidth: 0 },
         style,
       ]}
       {...props}

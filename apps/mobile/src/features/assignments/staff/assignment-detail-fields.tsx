@@ -1,18 +1,16 @@
-import { parseAmountCents, SECTORS } from '@relais/contracts';
+import { SECTORS } from '@relais/contracts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   FieldRow,
   FormSelectField,
   FormTextField,
   Section,
   type SchemaForm,
 } from '../../../design-system';
-import { useFormats } from '../../../i18n/use-formats';
-import { useAppConfig } from '../../config/use-app-config';
+import { MinimumWageWarning } from '../../offers/staff/minimum-wage-warning';
 import type { AssignmentFormValues } from './assignment-form-values';
 import { UsualHoursFields } from './usual-hours-fields';
 
@@ -24,9 +22,7 @@ export function AssignmentDetailFields({
   form: SchemaForm<AssignmentFormValues>;
 }): ReactElement {
   const { t } = useTranslation(['assignmentsStaff', 'sectors']);
-  const { formatMoney } = useFormats();
-  const minimumWageCents = useAppConfig()?.minimumWageCents ?? 0;
-  const rateCents = parseAmountCents(useWatch({ control: form.control, name: 'hourlyRateCents' }));
+  const payText = useWatch({ control: form.control, name: 'hourlyRateCents' });
   const sectorOptions = SECTORS.map((value) => ({ value, label: t(`sectors:${value}`) }));
 
   return (
@@ -60,12 +56,7 @@ export function AssignmentDetailFields({
           options={sectorOptions}
         />
       </FieldRow>
-      {!!rateCents && rateCents < minimumWageCents && (
-        <Banner
-          tone="warning"
-          message={t('belowMinimumWage', { amount: formatMoney(minimumWageCents) })}
-        />
-      )}
+      <MinimumWageWarning payText={payText} />
       <UsualHoursFields form={form} />
       <Section title={t('onSite')} accessory={t('optional')}>
         <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { BUNDLED_FEATURE_FLAGS, type FeatureFlags } from '@relais/contracts';
 import { object, string } from 'yup';
 
@@ -16,6 +18,8 @@ export interface Config {
   /** The origin that links in emails point to, without a trailing slash. */
   publicUrl: string;
   corsOrigins: string[];
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
   tokenSecret: string;
   encryptionKey: Buffer;
   featureFlags: FeatureFlags;
@@ -40,7 +44,10 @@ const environmentSchema = object({
   PORT: createIntegerVariable(0, 65_535).default(3000),
   PUBLIC_URL: requiredVariable.matches(/^https?:\/\/./, 'must start with https:// or http://'),
   CORS_ORIGINS: string(),
-  TOKEN_SECRET: requiredVariable.min(32, 'must have at least 32 characters'),
+  TRUSTED_PROXIES: string().test('proxies', 'must list IP addresses or CIDR ranges', (list) =>
+    splitList(list).every((range) => isIP(range.replace(/\/\d+$/, ''))),
+  ),
+  TOKEN_SECRET: requiredVariable,
   FILE_ENCRYPTION_KEY: requiredVariable.matches(
     /^[A-Za-z0-9+/]{43}=$/,
     'must be 32 bytes in base64',
@@ -77,6 +84,7 @@ export function loadConfig(environment: Environment): Config {
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL.replace(/\/$/, ''),
     corsOrigins: splitList(variables.CORS_ORIGINS),
+    trustedProxies: splitList(variables.TRUSTED_PROXIES),
     tokenSecret: variables.TOKEN_SECRET,
     encryptionKey: Buffer.from(variables.FILE_ENCRYPTION_KEY, 'base64'),
     featureFlags: parseFeatureFlags(variables.FEATURE_FLAGS),

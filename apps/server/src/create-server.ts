@@ -15,9 +15,11 @@ export async function createServer(services: Services): Promise<Server> {
   const httpServer = await createHttpServer(services, features);
   const url = await httpServer.listen({ host: services.config.host, port: services.config.port });
   const jobRunner = await startJobRunner(services, features);
+  services.logger.info(`Server ready at ${url}`);
   return {
     url,
     async stopServer() {
+      services.logger.info('Server stopping');
       await Promise.all([httpServer.close(), jobRunner.stop()]);
       await services.database.destroy();
     },

@@ -23,6 +23,7 @@ export async function createHttpServer(
   const httpServer = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_SIZE_BYTES,
   });
 

@@ -28,5 +28,6 @@ export function sendProblem(
     detail: message,
     ...extensions,
   };
+  if (status === 429) reply.header('retry-after', extensions.values?.retryAfterSeconds);
   return reply.status(status).type('application/problem+json').send(JSON.stringify(problem));
 }

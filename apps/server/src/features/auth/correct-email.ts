@@ -1,6 +1,7 @@
 import type { CorrectEmailRequest } from '@relais/contracts';
 
 import type { Services } from '../../services';
+import { enforceRateLimits } from '../rate-limits/enforce-rate-limits';
 import { sendEmailCode } from './email-codes';
 import { rethrowEmailConflict } from './email-conflict';
 import { assertPassword } from './passwords';
@@ -11,7 +12,8 @@ export async function correctEmail(
   userId: string,
   { email, password }: CorrectEmailRequest,
 ): Promise<void> {
-  await assertPassword(services.database, userId, password);
+  await assertPassword(services, userId, password);
+  await enforceRateLimits(services, { codeRequestByAccount: userId });
   await services.database.transaction().execute(async (transaction) => {
     await lockUnverifiedUser(transaction, userId);
     await transaction

@@ -1,7 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 
-import type { Database } from '../../database/create-database';
 import { InvalidFieldError } from '../../http/errors';
+import type { Services } from '../../services';
+import { limitFailedAttempts } from '../rate-limits/enforce-rate-limits';
 
 /** Argon2id with a random salt. NFC makes an accented password independent of the keyboard. */
 export function hashPassword(password: string): Promise<string> {
@@ -19,21 +20,23 @@ export async function verifyPassword(
 }
 
 /** Confirms a sensitive action. The error points at the request field `fieldPath`. */
-export async function assertPassword(
-  database: Database,
+export function assertPassword(
+  services: Services,
   userId: string,
   password: string,
   fieldPath = 'password',
 ): Promise<void> {
-  const { passwordHash } = await database
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (!(await verifyPassword(passwordHash, password))) {
-    throw new InvalidFieldError(
-      { path: fieldPath, code: 'wrong_password' },
-      `${fieldPath} does not match user ${userId}`,
-    );
-  }
+  return limitFailedAttempts(services, { failedPasswordByUser: userId }, async () => {
+    const { passwordHash } = await services.database
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (!(await verifyPassword(passwordHash, password))) {
+      throw new InvalidFieldError(
+        { path: fieldPath, code: 'wrong_password' },
+        `${fieldPath} does not match user ${userId}`,
+      );
+    }
+  });
 }

@@ -1,6 +1,7 @@
 import type { Transaction } from '../../database/create-database';
 import { ConflictError } from '../../http/errors';
 import type { Services } from '../../services';
+import { enforceRateLimits } from '../rate-limits/enforce-rate-limits';
 import { sendEmailCode } from './email-codes';
 
 export async function lockUnverifiedUser(transaction: Transaction, userId: string): Promise<void> {
@@ -15,8 +16,9 @@ export async function lockUnverifiedUser(transaction: Transaction, userId: strin
     );
 }
 
-export function resendVerificationEmail(services: Services, userId: string): Promise<void> {
-  return services.database.transaction().execute(async (transaction) => {
+export async function resendVerificationEmail(services: Services, userId: string): Promise<void> {
+  await enforceRateLimits(services, { codeRequestByAccount: userId });
+  await services.database.transaction().execute(async (transaction) => {
     await lockUnverifiedUser(transaction, userId);
     await sendEmailCode(services, transaction, userId, 'verification');
   });

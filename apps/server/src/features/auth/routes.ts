@@ -3,6 +3,7 @@ import { apiRoutes } from '@relais/contracts';
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
 import { sendMailJob } from '../../mail/enqueue-mail';
+import { enforceRateLimits, limitFailedAttempts } from '../rate-limits/enforce-rate-limits';
 import { correctEmail } from './correct-email';
 import { createAdministratorCommand } from './create-administrator-command';
 import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
@@ -20,8 +21,18 @@ import { verifyEmail } from './verify-email';
 
 export const authFeature: Feature = {
   routeHandlers: [
-    implementRoute(apiRoutes.signUp, ({ services, body }) => signUp(services, body)),
-    implementRoute(apiRoutes.signIn, ({ services, body }) => signIn(services, body)),
+    implementRoute(apiRoutes.signUp, async ({ services, body, request }) => {
+      await enforceRateLimits(services, { signUpByIp: request.ip });
+      return signUp(services, body);
+    }),
+    implementRoute(apiRoutes.signIn, ({ services, body, request: { ip } }) => {
+      const keys = {
+        failedSignInByEmailAndIp: `${body.email} ${ip}`,
+        failedSignInByEmail: body.email,
+        failedSignInByIp: ip,
+      };
+      return limitFailedAttempts(services, keys, () => signIn(services, body));
+    }),
     implementRoute(apiRoutes.refreshTokens, ({ services, body }) =>
       refreshTokens(services, body.refreshToken),
     ),
@@ -39,10 +50,17 @@ export const authFeature: Feature = {
     implementRoute(apiRoutes.correctEmail, ({ services, user, body }) =>
       correctEmail(services, user.id, body),
     ),
-    implementRoute(apiRoutes.requestPasswordReset, ({ services, body }) =>
-      requestPasswordReset(services, body.email),
-    ),
-    implementRoute(apiRoutes.resetPassword, ({ services, body }) => resetPassword(services, body)),
+    implementRoute(apiRoutes.requestPasswordReset, async ({ services, body, request }) => {
+      await enforceRateLimits(services, {
+        codeRequestByAccount: body.email,
+        codeRequestByIp: request.ip,
+      });
+      await requestPasswordReset(services, body.email);
+    }),
+    implementRoute(apiRoutes.resetPassword, async ({ services, body, request }) => {
+      await enforceRateLimits(services, { codeAttemptByIp: request.ip });
+      await resetPassword(services, body);
+    }),
   ],
   jobs: [sendMailJob, deleteExpiredCredentialsJob],
   commands: [createAdministratorCommand],

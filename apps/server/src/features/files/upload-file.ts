@@ -7,6 +7,7 @@ import { claimRequestId } from '../../database/idempotency';
 import { ForbiddenError } from '../../http/errors';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { enforceRateLimits } from '../rate-limits/enforce-rate-limits';
 import { inspectUpload } from './inspect-upload';
 import { readMultipartFile } from './read-multipart-file';
 import { STORED_FILE_COLUMNS, storeFile } from './store-file';
@@ -30,6 +31,10 @@ export async function uploadFile(
       `purpose ${purpose} needs role staff; user has role ${user.role}`,
     );
   }
+  await enforceRateLimits(
+    services,
+    user.role === 'staff' ? { uploadByStaff: user.id } : { uploadByWorker: user.id },
+  );
   const part = await readMultipartFile(request, maxSizeBytes);
   const uploadIdentity = {
     id,

@@ -3,19 +3,97 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
 
-const config: ExpoConfig = {
-  name: brand.name,
-  slug: brand.urlScheme,
-  scheme: brand.urlScheme,
-  version: packageJson.version,
-  platforms: ['ios', 'android'],
-  userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: brand.applicationId, supportsTablet: true },
-  android: { package: brand.applicationId, allowBackup: false },
-  plugins: [
-    ['expo-router', { sitemap: false }],
-    ['expo-sqlite', { useSQLCipher: true }],
-  ],
+const PERMISSION_TEXTS = {
+  fr: {
+    NSCameraUsageDescription: 'L’appareil photo sert à photographier vos documents et votre CV.',
+    NSPhotoLibraryUsageDescription:
+      'Seules les photos que vous choisissez sont envoyées à votre agence.',
+    NSLocationWhenInUseUsageDescription: 'Votre position sert à trouver les offres près de vous.',
+    NSFaceIDUsageDescription: 'Face ID protège l’accès à vos documents et à votre paie.',
+  },
+  en: {
+    NSCameraUsageDescription: 'The camera is used to photograph your documents and your CV.',
+    NSPhotoLibraryUsageDescription: 'Only the photos that you choose are sent to your branch.',
+    NSLocationWhenInUseUsageDescription: 'Your location is used to find offers near you.',
+    NSFaceIDUsageDescription: 'Face ID protects access to your documents and your pay.',
+  },
 };
 
-export default config;
+/** Added by the template or by libraries, for functions that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+/** `assetDirectory` is relative to the Expo project that uses the configuration. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: brand.name,
+    slug: brand.urlScheme,
+    scheme: brand.urlScheme,
+    version: packageJson.version,
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'automatic',
+    primaryColor: brand.color,
+    icon: `${assetDirectory}/icon.png`,
+    locales: { fr: { ios: PERMISSION_TEXTS.fr }, en: { ios: PERMISSION_TEXTS.en } },
+    ios: {
+      bundleIdentifier: brand.applicationId,
+      supportsTablet: true,
+      infoPlist: {
+        ...PERMISSION_TEXTS.fr,
+        CFBundleDevelopmentRegion: 'fr',
+        CFBundleAllowMixedLocalizations: true,
+      },
+    },
+    android: {
+      package: brand.applicationId,
+      allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/foreground.png`,
+        monochromeImage: `${assetDirectory}/foreground.png`,
+        backgroundColor: brand.color,
+      },
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-sqlite', { useSQLCipher: true }],
+      ['expo-secure-store', { configureAndroidBackup: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/foreground.png`,
+          imageWidth: 220,
+          backgroundColor: brand.color,
+        },
+      ],
+      [
+        'expo-camera',
+        { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+      ],
+      ['expo-image-picker', { microphonePermission: false }],
+      [
+        'expo-location',
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/notification-icon.png`, color: brand.color },
+      ],
+      'expo-local-authentication',
+    ],
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  };
+}
+
+export default createAppConfig('./assets');

@@ -1,4 +1,6 @@
 require('tsx/cjs');
 
+const { createAppConfig } = require('../../apps/mobile/app.config.ts');
+
 // The development build is the production app with another entry point.
-module.exports = require('../../apps/mobile/app.config.ts').default;
+module.exports = createAppConfig('../../apps/mobile/assets');

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useApiQuery } from '../../api';
 import { useServices } from '../../runtime/use-services';
+import { isVersionSupported } from './is-version-supported';
 
 /** Copies each answer of `/v1/config` into the device's preferences. */
 export function useAppConfigSynchronization(): void {
@@ -17,6 +18,11 @@ export function useAppConfigSynchronization(): void {
 /** The server's last known settings; null before its first answer. */
 export function useAppConfig(): AppConfig | null {
   return useStore(useServices().preferences, ({ appConfig }) => appConfig);
+}
+
+export function useIsAppVersionSupported(): boolean {
+  const { appVersion } = useServices();
+  return isVersionSupported(appVersion, useAppConfig()?.minimumAppVersion ?? appVersion);
 }
 
 export function useFeatureFlag(featureFlag: FeatureFlag): boolean {

@@ -16,6 +16,7 @@ import { imageEditor } from './image-editor';
 import { location } from './location';
 import { PreviewPdfView } from './pdf-view';
 import { photoPicker } from './photo-picker';
+import { push } from './push';
 import { sharing } from './sharing';
 
 const browserStore: KeyValueStore = {
@@ -67,6 +68,7 @@ export function createPreviewServices(): AppServices {
     sharing,
     location,
     links,
+    push,
     DateTimePicker: PreviewDateTimePicker,
     PdfView: PreviewPdfView,
     WelcomeFooter: DemoAccountPicker,

@@ -18,6 +18,7 @@ import { createLocalStore } from './local-store';
 import { location } from './location';
 import { DevicePdfView } from './pdf-view';
 import { photoPicker } from './photo-picker';
+import { createPushService } from './push';
 import { secureStore } from './secure-store';
 import { sharing } from './sharing';
 import { systemClock } from './system-clock';
@@ -48,6 +49,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     sharing,
     location,
     links,
+    push: createPushService(),
     DateTimePicker: DeviceDateTimePicker,
     PdfView: DevicePdfView,
   };

@@ -11,11 +11,17 @@ export interface Preferences {
   /** Null follows the phone's language. */
   locale: Locale | null;
   appearance: (typeof APPEARANCES)[number];
+  hasRequestedPushPermission: boolean;
   /** The last answer of `/v1/config`. */
   appConfig: AppConfig | null;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { locale: null, appearance: 'system', appConfig: null };
+const DEFAULT_PREFERENCES: Preferences = {
+  locale: null,
+  appearance: 'system',
+  hasRequestedPushPermission: false,
+  appConfig: null,
+};
 
 export async function loadPreferences(localStore: KeyValueStore): Promise<StoreApi<Preferences>> {
   const store = createStore<Preferences>()(

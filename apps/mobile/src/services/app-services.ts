@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { CameraService, ImageEditor, PhotoPicker } from './capture-services';
 import type { FilePicker, FileStore, PdfViewProps, Sharing } from './file-services';
+import type { PushService } from './push-service';
 
 export interface Clock {
   getCurrentTime(): Date;
@@ -71,6 +72,7 @@ export interface AppServices {
   sharing: Sharing;
   location: LocationService;
   links: Links;
+  push: PushService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
   /** Extra content under the actions of the Welcome screen. */

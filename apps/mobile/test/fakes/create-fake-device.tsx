@@ -6,6 +6,7 @@ import { Text, TextInput } from 'react-native';
 import { createFakeCamera, createFakeImageEditor } from './fake-capture-services';
 import { FakeFileStore } from './fake-file-store';
 import { FakeNetwork } from './fake-network';
+import { createFakePush } from './fake-push';
 
 function createMemoryStore() {
   const items = new Map();
@@ -85,6 +86,7 @@ export function createFakeDevice(overrides = {}) {
       shareText: jest.fn(async () => undefined),
     },
     location: createFakeLocation(),
+    push: createFakePush(),
     links: {
       openUrl: jest.fn(async () => undefined),
       openDirections: jest.fn(async () => undefined),

@@ -1,0 +1,1 @@
+export { StaffThreadScreen as default } from '../../../features/messages/staff/staff-thread-screen';

@@ -1,0 +1,1 @@
+export { MessageInboxScreen as default } from '../../../features/messages/staff/message-inbox-screen';

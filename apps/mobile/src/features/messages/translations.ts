@@ -1,0 +1,53 @@
+import { defineTranslations } from '../../i18n/define-translations';
+
+export const messagesTranslations = defineTranslations({
+  fr: {
+    inputLabel: 'Votre message',
+    send: 'Envoyer',
+    attach: 'Joindre un fichier',
+    removeAttachment: 'Retirer le fichier',
+    photo: 'Photo',
+    sent: 'Envoyé',
+    read: 'Lu',
+    subject: 'Objet : {{subject}}',
+    loadOlder: 'Voir les messages précédents',
+    emptyTitle: 'Écrivez à votre agence',
+    emptyMessage:
+      'Une question sur une offre, une mission ou votre paie ? L’équipe vous répond ici.',
+    staff: {
+      subtitle: 'Sans réponse d’abord',
+      unanswered: 'Sans réponse',
+      newMessage: 'Nouveau message',
+      markAnswered: 'Marquer comme traité',
+      openPerson: 'Voir la fiche',
+      emptyTitle: 'Aucun message',
+      emptyMessage: 'Les messages des candidats et des intérimaires arrivent ici.',
+      emptyThreadTitle: 'Aucun échange',
+      emptyThreadMessage: 'Écrivez le premier message : la personne recevra une notification.',
+    },
+  },
+  en: {
+    inputLabel: 'Your message',
+    send: 'Send',
+    attach: 'Attach a file',
+    removeAttachment: 'Remove the file',
+    photo: 'Photo',
+    sent: 'Sent',
+    read: 'Read',
+    subject: 'Subject: {{subject}}',
+    loadOlder: 'Show earlier messages',
+    emptyTitle: 'Write to your branch',
+    emptyMessage: 'A question about an offer, an assignment or your pay? The team answers here.',
+    staff: {
+      subtitle: 'Unanswered first',
+      unanswered: 'Unanswered',
+      newMessage: 'New message',
+      markAnswered: 'Mark as handled',
+      openPerson: 'Open the person’s page',
+      emptyTitle: 'No messages',
+      emptyMessage: 'Messages from candidates and temp workers arrive here.',
+      emptyThreadTitle: 'No messages yet',
+      emptyThreadMessage: 'Write the first message: the person will be notified.',
+    },
+  },
+});

@@ -1,4 +1,5 @@
 export * from './controls/button';
+export * from './controls/category-tabs';
 export * from './controls/checkbox';
 export * from './controls/filter-chip';
 export * from './controls/icon-button';
@@ -10,6 +11,7 @@ export * from './controls/text-link';
 export * from './display/avatar';
 export * from './display/badge';
 export * from './display/banner';
+export * from './display/bar-chart';
 export * from './display/card';
 export * from './display/detail-row';
 export * from './display/hero-card';

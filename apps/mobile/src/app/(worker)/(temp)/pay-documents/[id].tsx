@@ -1,0 +1,1 @@
+export { PayDocumentScreen as default } from '../../../../features/pay-documents/pay-document-screen';

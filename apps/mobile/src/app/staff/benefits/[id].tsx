@@ -1,0 +1,1 @@
+export { EditBenefitScreen as default } from '../../../features/benefits/staff/benefit-editor-screens';

@@ -1,0 +1,1 @@
+export { StaffBenefitsScreen as default } from '../../../features/benefits/staff/staff-benefits-screen';

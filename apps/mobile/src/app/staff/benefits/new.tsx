@@ -1,0 +1,1 @@
+export { NewBenefitScreen as default } from '../../../features/benefits/staff/benefit-editor-screens';

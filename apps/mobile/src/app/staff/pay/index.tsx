@@ -1,0 +1,1 @@
+export { StaffPayScreen as default } from '../../../features/pay-documents/staff/staff-pay-screen';

@@ -1,0 +1,1 @@
+export { PublishPayDocumentScreen as default } from '../../../features/pay-documents/staff/publish-pay-document-screen';

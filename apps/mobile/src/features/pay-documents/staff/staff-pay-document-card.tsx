@@ -1,0 +1,77 @@
+import { formatFullName, type StaffPayDocument } from '@relais/contracts';
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import FileX from 'lucide-react-native/icons/file-x';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '../../../api';
+import {
+  Card,
+  ConfirmationSheet,
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  StatusChip,
+  Touchable,
+} from '../../../design-system';
+import { useFormats } from '../../../i18n/use-formats';
+import { useFileActions } from '../../files/use-file-actions';
+
+const KIND_ICONS = { payslip: ReceiptText, certificate: FileBadge };
+
+export function StaffPayDocumentCard({
+  payDocument,
+}: {
+  payDocument: StaffPayDocument;
+}): ReactElement {
+  const { t } = useTranslation('payDocuments');
+  const { formatDate, formatMoney } = useFormats();
+  const { openFile } = useFileActions();
+  const revokePayDocument = useApiMutation('revokePayDocument');
+  // An id rather than a flag: a list can recycle this card for another item while the sheet is open.
+  const [confirmingId, setConfirmingId] = useState<string | null>(null);
+  const { id, kind, period, person, file, netPayCents, revokedAt } = payDocument;
+  const description = [
+    t(`kinds.${kind}`),
+    formatDate(period, 'monthYear'),
+    netPayCents !== null && formatMoney(netPayCents),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Card style={{ paddingVertical: 0 }}>
+      <Row gap={8}>
+        <Touchable onPress={() => openFile(file)} style={{ flex: 1 }}>
+          <ListRow
+            leading={
+              <IconTile
+                icon={KIND_ICONS[kind]}
+                size="small"
+                tone={revokedAt ? 'neutral' : 'brand'}
+              />
+            }
+            title={formatFullName(person)}
+            subtitle={description}
+          />
+        </Touchable>
+        {revokedAt ? (
+          <StatusChip label={t('staff.revoked')} />
+        ) : (
+          <IconButton icon={FileX} label={t('staff.revoke')} onPress={() => setConfirmingId(id)} />
+        )}
+      </Row>
+      <ConfirmationSheet
+        isOpen={confirmingId === id}
+        icon={FileX}
+        title={t('staff.revokeTitle')}
+        message={t('staff.revokeMessage', { description, name: formatFullName(person) })}
+        confirmLabel={t('staff.revoke')}
+        onConfirm={() => revokePayDocument.mutateAsync({ params: { id } })}
+        onClose={() => setConfirmingId(null)}
+      />
+    </Card>
+  );
+}

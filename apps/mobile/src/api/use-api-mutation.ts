@@ -20,6 +20,7 @@ export function useApiMutation<Name extends RouteName>(
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: [routeName],
     mutationFn: (input) => callRoute(apiClient, routeName, input),
     onSettled(_output, error) {
       // A 409 means that the screen showed an outdated state.

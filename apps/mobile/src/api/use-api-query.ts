@@ -10,6 +10,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -69,6 +70,23 @@ export function useApiQuery<Name extends RouteName>(
     queryKey: [routeName, input],
     queryFn: () => callRoute(apiClient, routeName, input),
   });
+}
+
+/** Fills a route's offline cache, if it is empty, from another route's response. */
+export function primeApiQuery<Name extends RouteName>(
+  queryClient: QueryClient,
+  queryKey: [Name, QueryArguments<Name>[0]],
+  data: ApiOutput<Name>,
+  updatedAt: number,
+): void {
+  const options = {
+    queryKey,
+    initialData: data,
+    initialDataUpdatedAt: updatedAt,
+    gcTime: Infinity,
+    meta: { isPersistent: true },
+  };
+  queryClient.getQueryCache().build(queryClient, options);
 }
 
 type PageRouteName = {

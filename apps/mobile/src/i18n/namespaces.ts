@@ -10,9 +10,11 @@ import { assignmentsErrorMessages } from '../features/assignments/error-translat
 import { assignmentsStaffTranslations } from '../features/assignments/staff/translations';
 import { assignmentsTranslations } from '../features/assignments/translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
+import { benefitsErrorMessages, benefitsTranslations } from '../features/benefits/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
+import { configTranslations } from '../features/config/translations';
 import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations';
 import { documentsStaffTranslations } from '../features/documents/staff/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
@@ -21,16 +23,23 @@ import { evaluationsStaffTranslations } from '../features/evaluations/staff/tran
 import { evaluationsTranslations } from '../features/evaluations/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
+import { messagesTranslations } from '../features/messages/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
 import { offersStaffTranslations } from '../features/offers/staff/translations';
 import { offersErrorMessages, offersTranslations } from '../features/offers/translations';
+import {
+  payDocumentsErrorMessages,
+  payDocumentsTranslations,
+} from '../features/pay-documents/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { profileTranslations } from '../features/profile/translations';
+import { pushTranslations } from '../features/push/translations';
 import { settingsTranslations } from '../features/settings/translations';
 import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
 import { timeEntriesStaffTranslations } from '../features/time-entries/staff/translations';
 import { timeEntriesTranslations } from '../features/time-entries/translations';
+import { todayTranslations } from '../features/today/translations';
 import { navigationTranslations } from '../navigation/translations';
 import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
@@ -43,9 +52,11 @@ export const namespaces = {
   assignmentsStaff: assignmentsStaffTranslations,
   assignments: assignmentsTranslations,
   auth: authTranslations,
+  benefits: benefitsTranslations,
   branches: branchesTranslations,
   capture: captureTranslations,
   communes: communesTranslations,
+  config: configTranslations,
   cvs: cvsTranslations,
   documentsStaff: documentsStaffTranslations,
   documents: documentsTranslations,
@@ -53,15 +64,19 @@ export const namespaces = {
   evaluations: evaluationsTranslations,
   files: filesTranslations,
   home: homeTranslations,
+  messages: messagesTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
   offersStaff: offersStaffTranslations,
   offers: offersTranslations,
+  payDocuments: payDocumentsTranslations,
   people: peopleTranslations,
   profile: profileTranslations,
+  push: pushTranslations,
   settings: settingsTranslations,
   timeEntriesStaff: timeEntriesStaffTranslations,
   timeEntries: timeEntriesTranslations,
+  today: todayTranslations,
   common: commonTranslations,
   navigation: navigationTranslations,
   offline: offlineTranslations,
@@ -72,6 +87,7 @@ export const errorMessages = {
   ...applicationsErrorMessages,
   ...assignmentsErrorMessages,
   ...authErrorMessages,
+  ...benefitsErrorMessages,
   ...branchesErrorMessages,
   ...captureErrorMessages,
   ...communesErrorMessages,
@@ -80,6 +96,7 @@ export const errorMessages = {
   ...evaluationsErrorMessages,
   ...filesErrorMessages,
   ...offersErrorMessages,
+  ...payDocumentsErrorMessages,
   ...peopleErrorMessages,
   ...timeEntriesErrorMessages,
   ...commonErrorMessages,

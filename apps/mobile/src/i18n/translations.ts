@@ -131,8 +131,8 @@ export const commonErrorMessages = {
   },
   not_found: { fr: 'Cet élément n’est plus disponible.', en: 'This item is no longer available.' },
   rate_limited: {
-    fr: 'Trop de tentatives. Patientez quelques minutes.',
-    en: 'Too many attempts. Wait a few minutes.',
+    fr: 'Trop de tentatives. Réessayez dans {{retryAfterMinutes}} min.',
+    en: 'Too many attempts. Try again in {{retryAfterMinutes}} min.',
   },
   request_too_large: {
     fr: 'Le contenu est trop long. Raccourcissez-le.',

@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useDocumentsPrefetch } from '../features/documents/use-documents-prefetch';
+import { useRevokedFileRemoval } from '../features/pay-documents/use-revoked-file-removal';
 import { useCurrentUser } from '../runtime/use-services';
 import { AppStack } from './app-stack';
 
 export function WorkerLayout(): ReactElement {
   const { role } = useCurrentUser();
-  useDocumentsPrefetch();
+  useRevokedFileRemoval();
   return (
     <AppStack>
       <Stack.Screen name="(tabs)" />

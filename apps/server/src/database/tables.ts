@@ -3,6 +3,7 @@ import type { ApplicationsTables } from '../features/applications/tables';
 import type { AssignmentsTables } from '../features/assignments/tables';
 import type { AuditTables } from '../features/audit/tables';
 import type { AuthTables } from '../features/auth/tables';
+import type { BenefitsTables } from '../features/benefits/tables';
 import type { BranchesTables } from '../features/branches/tables';
 import type { CommunesTables } from '../features/communes/tables';
 import type { CvsTables } from '../features/cvs/tables';
@@ -12,8 +13,10 @@ import type { FilesTables } from '../features/files/tables';
 import type { MessagesTables } from '../features/messages/tables';
 import type { NotificationsTables } from '../features/notifications/tables';
 import type { OffersTables } from '../features/offers/tables';
+import type { PayDocumentsTables } from '../features/pay-documents/tables';
 import type { ProfileTables } from '../features/profile/tables';
 import type { PushTables } from '../features/push/tables';
+import type { RateLimitsTables } from '../features/rate-limits/tables';
 import type { TimeEntriesTables } from '../features/time-entries/tables';
 import type { IdempotencyTables } from './idempotency';
 
@@ -24,6 +27,7 @@ export interface Tables
     AssignmentsTables,
     AuditTables,
     AuthTables,
+    BenefitsTables,
     BranchesTables,
     CommunesTables,
     CvsTables,
@@ -33,7 +37,9 @@ export interface Tables
     MessagesTables,
     NotificationsTables,
     OffersTables,
+    PayDocumentsTables,
     ProfileTables,
     PushTables,
+    RateLimitsTables,
     TimeEntriesTables,
     IdempotencyTables {}

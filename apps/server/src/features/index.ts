@@ -3,6 +3,7 @@ import { advancesFeature } from './advances/routes';
 import { applicationsFeature } from './applications/routes';
 import { assignmentsFeature } from './assignments/routes';
 import { authFeature } from './auth/routes';
+import { benefitsFeature } from './benefits/routes';
 import { branchesFeature } from './branches/routes';
 import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
@@ -10,19 +11,25 @@ import { cvsFeature } from './cvs/routes';
 import { documentsFeature } from './documents/routes';
 import { evaluationsFeature } from './evaluations/routes';
 import { filesFeature } from './files/routes';
+import { healthFeature } from './health/routes';
+import { homeFeature } from './home/routes';
 import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
 import { offersFeature } from './offers/routes';
+import { payDocumentsFeature } from './pay-documents/routes';
 import { peopleFeature } from './people/routes';
 import { profileFeature } from './profile/routes';
 import { pushFeature } from './push/routes';
+import { rateLimitsFeature } from './rate-limits/routes';
 import { timeEntriesFeature } from './time-entries/routes';
+import { todayFeature } from './today/routes';
 
 export const features: Feature[] = [
   advancesFeature,
   applicationsFeature,
   assignmentsFeature,
   authFeature,
+  benefitsFeature,
   branchesFeature,
   communesFeature,
   configFeature,
@@ -30,11 +37,16 @@ export const features: Feature[] = [
   documentsFeature,
   evaluationsFeature,
   filesFeature,
+  healthFeature,
+  homeFeature,
   messagesFeature,
   notificationsFeature,
   offersFeature,
+  payDocumentsFeature,
   peopleFeature,
   profileFeature,
   pushFeature,
+  rateLimitsFeature,
   timeEntriesFeature,
+  todayFeature,
 ];

@@ -2,10 +2,13 @@ import type { DemoAgency } from './demo-agency';
 import { seedAdvances } from './seeders/seed-advances';
 import { seedApplications } from './seeders/seed-applications';
 import { seedAssignments } from './seeders/seed-assignments';
+import { seedBenefits } from './seeders/seed-benefits';
 import { seedCvs } from './seeders/seed-cvs';
 import { seedDocuments } from './seeders/seed-documents';
 import { seedEvaluations } from './seeders/seed-evaluations';
+import { seedMessages } from './seeders/seed-messages';
 import { seedOffers } from './seeders/seed-offers';
+import { seedPayDocuments } from './seeders/seed-pay-documents';
 import { seedProfiles } from './seeders/seed-profiles';
 import { seedTimeEntries } from './seeders/seed-time-entries';
 
@@ -20,4 +23,7 @@ export const demoSeeders: ((agency: DemoAgency) => Promise<void>)[] = [
   seedTimeEntries,
   seedAdvances,
   seedEvaluations,
+  seedPayDocuments,
+  seedBenefits,
+  seedMessages,
 ];

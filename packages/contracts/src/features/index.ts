@@ -3,6 +3,7 @@ import { advancesRoutes, type AdvancesErrorCode } from './advances/routes';
 import { applicationsRoutes, type ApplicationsErrorCode } from './applications/routes';
 import { assignmentsRoutes, type AssignmentsErrorCode } from './assignments/routes';
 import { authRoutes, type AuthErrorCode } from './auth/routes';
+import { benefitsRoutes } from './benefits/routes';
 import { branchesRoutes, type BranchesErrorCode } from './branches/routes';
 import { communesRoutes, type CommunesErrorCode } from './communes/routes';
 import { configRoutes } from './config/routes';
@@ -10,18 +11,22 @@ import { cvsRoutes, type CvsErrorCode } from './cvs/routes';
 import { documentsRoutes, type DocumentsErrorCode } from './documents/routes';
 import { evaluationsRoutes, type EvaluationsErrorCode } from './evaluations/routes';
 import { filesRoutes, type FilesErrorCode } from './files/routes';
+import { homeRoutes } from './home/routes';
 import { messagesRoutes } from './messages/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { offersRoutes, type OffersErrorCode } from './offers/routes';
+import { payDocumentsRoutes, type PayDocumentsErrorCode } from './pay-documents/routes';
 import { peopleRoutes, type PeopleErrorCode } from './people/routes';
 import { profileRoutes } from './profile/routes';
 import { pushRoutes } from './push/routes';
 import { timeEntriesRoutes, type TimeEntriesErrorCode } from './time-entries/routes';
+import { todayRoutes } from './today/routes';
 
 export * from './advances';
 export * from './applications';
 export * from './assignments';
 export * from './auth';
+export * from './benefits';
 export * from './branches';
 export * from './communes';
 export * from './config';
@@ -29,19 +34,23 @@ export * from './cvs';
 export * from './documents';
 export * from './evaluations';
 export * from './files';
+export * from './home';
 export * from './messages';
 export * from './notifications';
 export * from './offers';
+export * from './pay-documents';
 export * from './people';
 export * from './profile';
 export * from './push';
 export * from './time-entries';
+export * from './today';
 
 export const apiRoutes = {
   ...advancesRoutes,
   ...applicationsRoutes,
   ...assignmentsRoutes,
   ...authRoutes,
+  ...benefitsRoutes,
   ...branchesRoutes,
   ...communesRoutes,
   ...configRoutes,
@@ -49,13 +58,16 @@ export const apiRoutes = {
   ...documentsRoutes,
   ...evaluationsRoutes,
   ...filesRoutes,
+  ...homeRoutes,
   ...messagesRoutes,
   ...notificationsRoutes,
   ...offersRoutes,
+  ...payDocumentsRoutes,
   ...peopleRoutes,
   ...profileRoutes,
   ...pushRoutes,
   ...timeEntriesRoutes,
+  ...todayRoutes,
 };
 
 export type ErrorCode =
@@ -71,5 +83,6 @@ export type ErrorCode =
   | EvaluationsErrorCode
   | FilesErrorCode
   | OffersErrorCode
+  | PayDocumentsErrorCode
   | PeopleErrorCode
   | TimeEntriesErrorCode;

@@ -1,3 +1,4 @@
+import type { QueueSummary } from '@relais/contracts';
 import { router } from 'expo-router';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,6 +15,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { useApiQuery } from '../../api';
 import { useCurrentUser } from '../../runtime/use-services';
 
 /** `isTab` sections are in a phone's tab bar; the others are in its menu. */
@@ -57,8 +59,9 @@ export type StaffSection = (typeof STAFF_SECTIONS)[number] & { badgeCount: numbe
 /** The sections that the user may open, with the number of items waiting in each. */
 export function useStaffSections(): StaffSection[] {
   const { isAdministrator } = useCurrentUser();
+  const queues: Partial<Record<string, QueueSummary>> = useApiQuery('getStaffQueues').data ?? {};
   return STAFF_SECTIONS.filter(({ name }) => isAdministrator || name !== 'administration').map(
-    (section) => ({ ...section, badgeCount: 0 }),
+    (section) => ({ ...section, badgeCount: queues[section.name]?.itemCount ?? 0 }),
   );
 }
 

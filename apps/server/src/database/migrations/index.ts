@@ -13,6 +13,9 @@ import { assignmentsMigration } from './010-assignments';
 import { timeEntriesMigration } from './011-time-entries';
 import { advancesMigration } from './012-advances';
 import { evaluationsMigration } from './013-evaluations';
+import { payDocumentsMigration } from './014-pay-documents';
+import { benefitsMigration } from './015-benefits';
+import { rateLimitsMigration } from './016-rate-limits';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
@@ -29,4 +32,7 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '011-time-entries': timeEntriesMigration,
   '012-advances': advancesMigration,
   '013-evaluations': evaluationsMigration,
+  '014-pay-documents': payDocumentsMigration,
+  '015-benefits': benefitsMigration,
+  '016-rate-limits': rateLimitsMigration,
 };

@@ -3,6 +3,7 @@ import { apiRoutes } from '@relais/contracts';
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
 import { getPerson } from './get-person';
+import { getPersonRecords } from './get-person-records';
 import { listPeople } from './list-people';
 import { updatePayrollNumber } from './update-payroll-number';
 
@@ -13,6 +14,9 @@ export const peopleFeature: Feature = {
     ),
     implementRoute(apiRoutes.getPerson, ({ services, user, params }) =>
       getPerson(services.database, user, params.id),
+    ),
+    implementRoute(apiRoutes.getPersonRecords, ({ services, user, params }) =>
+      getPersonRecords(services, user, params.id),
     ),
     implementRoute(apiRoutes.updatePerson, ({ services, user, params, body }) =>
       updatePayrollNumber(services, user, params.id, body.payrollNumber),

@@ -6,6 +6,10 @@ export const accessCases = {
     expected: allowBranchStaff(200),
     createInput: ({ owner }) => ({ params: { id: owner.id } }),
   },
+  getPersonRecords: {
+    expected: allowBranchStaff(200),
+    createInput: ({ owner }) => ({ params: { id: owner.id } }),
+  },
   updatePerson: {
     expected: allowBranchStaff(200),
     createInput: ({ owner }) => ({ params: { id: owner.id }, body: { payrollNumber: '0412' } }),

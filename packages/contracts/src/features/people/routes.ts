@@ -3,6 +3,7 @@ import { defineRoute } from '../../api/route';
 import {
   peopleQuerySchema,
   personListItemSchema,
+  personRecordsSchema,
   personSchema,
   updatePersonSchema,
 } from './schemas';
@@ -27,6 +28,15 @@ export const peopleRoutes = {
     topics: ['users', 'messages'],
     params: idParamsSchema,
     response: personSchema,
+  }),
+  getPersonRecords: defineRoute({
+    method: 'GET',
+    path: '/v1/staff/users/:id/records',
+    summary: "Get a person's CV, documents and applications",
+    allowedRoles: ['staff'],
+    topics: ['applications', 'cvs', 'documents', 'users'],
+    params: idParamsSchema,
+    response: personRecordsSchema,
   }),
   updatePerson: defineRoute({
     method: 'PATCH',

@@ -1,9 +1,12 @@
-import { boolean, object, string, type InferType } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
 
 import { pageQuerySchema } from '../../api/common-schemas';
 import { ROLES, WORKER_ROLES } from '../../api/route';
 import { createEnumSchema, createTextSchema } from '../../validation/fields';
+import { applicationSummarySchema } from '../applications';
 import { personSummarySchema } from '../auth';
+import { cvSchema } from '../cvs';
+import { documentRowSchema } from '../documents';
 import { profileSchema } from '../profile';
 
 /** The form in which payroll numbers are compared: spreadsheets drop leading zeros. */
@@ -46,3 +49,13 @@ export const personSchema = personListItemSchema.shape({
   purgedAt: string().nullable().defined(),
 });
 export type Person = InferType<typeof personSchema>;
+
+export const personRecordsSchema = object({
+  cv: cvSchema.nullable().defined(),
+  documents: array(documentRowSchema).required(),
+  /** Only the offer's branch can open and decide an application. */
+  applications: array(
+    applicationSummarySchema.shape({ isOwnBranch: boolean().required() }),
+  ).required(),
+});
+export type PersonRecords = InferType<typeof personRecordsSchema>;

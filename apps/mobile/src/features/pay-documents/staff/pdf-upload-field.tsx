@@ -8,7 +8,7 @@ import { Column, PickerField } from '../../../design-system';
 import { useErrorTexts } from '../../../i18n/use-error-texts';
 import { useServices, useUserScope } from '../../../runtime/use-services';
 import type { LocalFile } from '../../../services/file-services';
-import { LocalFilePreview } from '../../files/file-preview';
+import { LocalFilePreview } from '../../files/local-file-preview';
 
 interface PdfUploadFieldProps {
   /** Receives the id of the uploaded file. */

@@ -75,7 +75,7 @@ captureScreens('applications-staff', [
     ...INBOX,
     name: 'interview-sheet',
     isState: true,
-    interact: (page) => pressButton(page, 'Déplacer'),
+    interact: (page) => pressButton(page, 'Reporter'),
   },
   {
     ...INBOX,

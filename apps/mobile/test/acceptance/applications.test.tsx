@@ -148,7 +148,7 @@ describe('staff inbox', () => {
     await pickDateTime('Heure', '10:30');
     await pressButton('Inviter Inès');
 
-    await screen.findByRole('button', { name: 'Déplacer' });
+    await screen.findByRole('button', { name: 'Reporter' });
     expect((await candidate.client.getApplication({ params: { id } })).interview).toEqual(
       server.TEST_INTERVIEW,
     );

@@ -39,6 +39,7 @@ export const applicationsTranslations = defineTranslations({
     timeline: {
       byStaff: '{{time}}, par {{staffName}}',
       quote: '« {{message}} »',
+      invited: 'Entretien proposé',
       upcoming: 'À venir',
       interviewCondition: 'Si votre profil est présélectionné',
       answer: 'Réponse de l’agence',
@@ -111,6 +112,7 @@ export const applicationsTranslations = defineTranslations({
     timeline: {
       byStaff: '{{time}}, by {{staffName}}',
       quote: '“{{message}}”',
+      invited: 'Interview offered',
       upcoming: 'To come',
       interviewCondition: 'If you are shortlisted',
       answer: 'The branch’s answer',

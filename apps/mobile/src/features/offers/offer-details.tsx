@@ -75,15 +75,16 @@ export function OfferDetails({
       {offer.status === 'closed' && (
         <Banner tone="warning" icon={Lock} title={t('closedTitle')} message={t('closedMessage')} />
       )}
-      <Row gap={12} align="flex-start">
-        <Column gap={4} isFlexible>
-          <Text role="heading" variant={hasLargeTitle ? 'titleLarge' : 'titleMedium'}>
+      <Column gap={4}>
+        <Row gap={12}>
+          <Text isFlexible role="heading" variant={hasLargeTitle ? 'titleLarge' : 'titleMedium'}>
             {t('titleWithGenderMarker', { title: removeGenderMarkers(offer.title) })}
           </Text>
-          <Text color="textSecondary">{subtitle}</Text>
-        </Column>
-        <SectorTile sector={offer.sector} size={hasLargeTitle ? 'large' : 'medium'} />
-      </Row>
+
+          <SectorTile sector={offer.sector} size={hasLargeTitle ? 'large' : 'medium'} />
+        </Row>
+        <Text color="textSecondary">{subtitle}</Text>
+      </Column>
       <TermsCard offer={offer} isNarrow={isNarrow} />
       <Section title={t('description')}>
         <Text selectable color="textSecondary">

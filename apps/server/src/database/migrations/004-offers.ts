@@ -34,6 +34,7 @@ export const offersMigration = sql`
 
   create table offer_words (
     word text collate "C" primary key,
-    title_count integer not null
+    title_count integer not null,
+    title_spelling text
   );
 `;

@@ -40,3 +40,14 @@ it('returns six offers and counts all those in the radius', async () => {
 
   expect([items.length, nearbyCount]).toEqual([6, 8]);
 });
+
+it('recommends offers around the position that the profile shares', async () => {
+  const candidate = await createCandidate();
+  await saveProfile(candidate, { shareLocation: true, latitude: 48.86, longitude: 2.35 });
+  await createOffer({ communeCode: '69123' });
+  await createOffer({ communeCode: '75056' });
+
+  expect((await listRecommendedOffers(testServer, candidate)).items).toMatchObject([
+    { city: 'Paris' },
+  ]);
+});

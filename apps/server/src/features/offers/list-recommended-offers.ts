@@ -1,4 +1,4 @@
-import type { OfferSummary, RecommendedOffers } from '@relais/contracts';
+import type { OfferSummary, Position, RecommendedOffers } from '@relais/contracts';
 
 import type { Database } from '../../database/create-database';
 import type { Services } from '../../services';
@@ -36,15 +36,32 @@ async function collectOffers(
   return [...offersById.values()].slice(0, RECOMMENDATION_COUNT);
 }
 
-/** Offers in the user's radius: for their desired jobs, then their sectors, then any. */
+function findSharedPosition(database: Database, userId: string): Promise<Position | undefined> {
+  return database
+    .selectFrom('profiles')
+    .select(['latitude', 'longitude'])
+    .where('userId', '=', userId)
+    .where('latitude', 'is not', null)
+    .where('longitude', 'is not', null)
+    .$narrowType<Position>()
+    .executeTakeFirst();
+}
+
+/**
+ * Offers in the user's radius: for their desired jobs, then their sectors, then any. `items` lie
+ * around the position that the profile shares, if any; `nearbyCount` is the default search's.
+ */
 export async function listRecommendedOffers(
-  { database }: Services,
+  { database, config }: Services,
   user: Pick<AuthenticatedUser, 'id'>,
 ): Promise<RecommendedOffers> {
-  const [area, { desiredJobs, sectors }] = await Promise.all([
+  const [defaultArea, { desiredJobs, sectors, shareLocation }] = await Promise.all([
     getDefaultSearchArea(database, user.id),
     getProfile(database, user.id),
   ]);
+  const usesPosition = shareLocation && config.featureFlags.near_me_search;
+  const position = usesPosition ? await findSharedPosition(database, user.id) : undefined;
+  const area = { ...defaultArea, origin: position ?? defaultArea.origin };
   const textQuery = desiredJobs
     .map((job) => buildTextQuery(extractSearchWords(job)))
     .filter(Boolean)
@@ -56,7 +73,7 @@ export async function listRecommendedOffers(
   ];
   const [items, nearbyCount] = await Promise.all([
     collectOffers(database, user.id, rankedCriteria),
-    countOffers(database, area),
+    countOffers(database, defaultArea),
   ]);
   return { items, nearbyCount, radiusKm: area.radiusKm };
 }

@@ -58,10 +58,10 @@ describe('keyword', () => {
     expect(await searchTitles({ keyword: 'palette' })).toEqual(['Cariste']);
   });
 
-  it('reports a correction', async () => {
-    await createOffer({ title: 'Cariste' });
+  it('reports a correction with its accents', async () => {
+    await createOffer({ title: 'Maçon' });
 
-    expect((await searchOffers({ keyword: 'carriste' })).correctedKeyword).toBe('cariste');
+    expect((await searchOffers({ keyword: 'masson' })).correctedKeyword).toBe('maçon');
   });
 
   it('does not correct a word that resembles no other', async () => {

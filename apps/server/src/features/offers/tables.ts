@@ -28,6 +28,12 @@ export interface OffersTables {
     searchVector: string;
     createdAt: Timestamp;
   };
-  /** The search vocabulary. `titleCount` ranks the corrections of a typo. */
-  offerWords: { word: string; titleCount: number };
+  /** The search vocabulary. */
+  offerWords: {
+    word: string;
+    /** Ranks the corrections of a typo. */
+    titleCount: number;
+    /** `word` with its accents, when a title has them. */
+    titleSpelling: string | null;
+  };
 }

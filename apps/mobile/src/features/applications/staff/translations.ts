@@ -44,9 +44,9 @@ export const applicationsStaffTranslations = defineTranslations({
     },
     interview: {
       action: 'Entretien',
-      move: 'Déplacer',
+      move: 'Reporter',
       title: 'Proposer un entretien',
-      moveTitle: 'Déplacer l’entretien',
+      moveTitle: 'Reporter l’entretien',
       date: 'Date',
       time: 'Heure',
       address: 'Adresse',

@@ -66,7 +66,7 @@ export function OfferForm({
           <FormTextField form={form} name="clientName" kind="name" label={t('fields.clientName')} />
           <CommuneField {...useFormField(form, 'communeCode')} initialName={offer?.city} />
         </FieldRow>
-        <FieldRow>
+        <FieldRow minWidths={FIELD_MIN_WIDTHS}>
           <FormSelectField
             form={form}
             name="sector"

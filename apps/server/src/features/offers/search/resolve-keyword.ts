@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@relais/contracts';
 import { sql } from 'kysely';
 
 import type { Database } from '../../../database/create-database';
@@ -64,8 +65,8 @@ async function correctWord(database: Database, word: string): Promise<string> {
   const spellings = listSpellings(word).map(
     ({ spelling, distance }) => sql`(${spelling}, ${distance}::integer)`,
   );
-  const { rows } = await sql<{ word: string }>`
-    select word
+  const { rows } = await sql<{ correction: string }>`
+    select coalesce(title_spelling, word) as correction
     from offer_words,
       (values ${sql.join(spellings)}) as spellings (spelling, distance),
       lateral (select distance + levenshtein_less_equal(spelling, word, 2) as total) as edits
@@ -75,7 +76,7 @@ async function correctWord(database: Database, word: string): Promise<string> {
     order by edits.total + (title_count = 0)::integer * ${NON_TITLE_PENALTY}::real, title_count desc, word
     limit 1
   `.execute(database);
-  return rows[0]?.word ?? word;
+  return rows[0]?.correction ?? word;
 }
 
 export async function resolveKeyword(
@@ -89,7 +90,7 @@ export async function resolveKeyword(
     : typedWords;
   const isCorrected = words.some((word, index) => word !== typedWords[index]);
   return {
-    textQuery: buildTextQuery(words) || undefined,
+    textQuery: buildTextQuery(words.map(normalizeSearchText)) || undefined,
     correctedKeyword: isCorrected ? words.join(' ') : null,
   };
 }

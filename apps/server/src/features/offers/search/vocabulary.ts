@@ -17,20 +17,42 @@ export function extractSearchWords(text: string): string[] {
   return [...new Set(words.map((word) => word.slice(0, MAX_WORD_LENGTH)))];
 }
 
+/** The accented words of `titles`, by their normalized form. */
+function collectSpellings(titles: string[]): Map<string, string> {
+  const spellings =
+    titles
+      .join(' ')
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
+  return new Map(
+    spellings
+      .map((spelling) => [normalizeSearchText(spelling), spelling] as const)
+      .filter(([word, spelling]) => word !== spelling),
+  );
+}
+
 export async function addVocabulary(
   database: Database,
   offers: { title: string; words: string[] }[],
 ): Promise<void> {
-  const titleCounts = new Map(offers.flatMap(({ words }) => words.map((word) => [word, 0])));
-  for (const word of offers.flatMap(({ title }) => extractSearchWords(title))) {
+  const titles = offers.map(({ title }) => title);
+  const spellings = collectSpellings(titles);
+  const titleCounts = new Map<string, number>();
+  for (const word of titles.flatMap(extractSearchWords))
     titleCounts.set(word, (titleCounts.get(word) ?? 0) + 1);
-  }
+  const words = [...new Set(offers.flatMap((offer) => offer.words))];
   // Concurrent transactions lock the words in the same order, so they cannot deadlock.
   await sql`
-    insert into offer_words (word, title_count)
-    select * from unnest(${[...titleCounts.keys()]}::text[], ${[...titleCounts.values()]}::integer[])
+    insert into offer_words (word, title_count, title_spelling)
+    select * from unnest(
+      ${words}::text[],
+      ${words.map((word) => titleCounts.get(word) ?? 0)}::integer[],
+      ${words.map((word) => spellings.get(word) ?? null)}::text[]
+    )
     order by 1
-    on conflict (word) do update set title_count = offer_words.title_count + excluded.title_count
+    on conflict (word) do update set
+      title_count = offer_words.title_count + excluded.title_count,
+      title_spelling = coalesce(offer_words.title_spelling, excluded.title_spelling)
     where excluded.title_count > 0
   `.execute(database);
 }

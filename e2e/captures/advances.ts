@@ -28,6 +28,10 @@ captureScreens('advances', [
       await page.getByText('Demande envoyée').waitFor();
     },
   },
+  { name: 'tab', account: 'temp', path: '/pay?tab=advances' },
+  { name: 'tab-approved', account: 'marie', path: '/pay?tab=advances', isState: true },
+  { name: 'tab-requested', account: 'nabil', path: '/pay?tab=advances', isState: true },
+  { name: 'tab-empty', account: 'paul', path: '/pay?tab=advances', isState: true },
   { name: 'status', account: 'lea', path: defineAdvancePath('requested') },
   { name: 'status-refused', account: 'temp', path: defineAdvancePath('refused'), isState: true },
   {

@@ -106,7 +106,7 @@ describe('worker', () => {
     await renderApp({ user: worker, path: `/advances/${id}` });
 
     await pressButton('Annuler ma demande');
-    await pressButton('Annuler ma demande');
+    await pressButton('Oui, annuler');
 
     expect(await screen.findByText('Vous avez annulé cette demande.')).toBeOnTheScreen();
   });

@@ -13,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery, useRequestId } from '../../api';
 import {
-  Button,
   FormSubmitButton,
   FormTextField,
   IconButton,
   IconText,
+  ListSkeleton,
   QueryGate,
   Screen,
   ScreenScrollView,
@@ -143,7 +143,11 @@ export function AdvanceRequestScreen(): ReactElement {
   const sentAdvance = openAdvance?.id === requestId ? openAdvance : requestAdvance.data;
   if (sentAdvance) return <AdvanceSentScreen advance={sentAdvance} />;
   return (
-    <QueryGate query={eligibilityQuery} title={t('request')}>
+    <QueryGate
+      query={eligibilityQuery}
+      skeleton={<ListSkeleton heroHeight={170} rowCount={3} />}
+      title={t('request')}
+    >
       {(eligibility) =>
         eligibility.disabledReason ? (
           <DisabledRequestForm eligibility={eligibility} />

@@ -55,7 +55,7 @@ export function AdvanceScreen(): ReactElement {
         icon={Undo2}
         title={t('cancelTitle')}
         message={t('cancelMessage')}
-        confirmLabel={t('cancel')}
+        confirmLabel={t('confirmCancellation')}
         cancelLabel={t('keep')}
         onConfirm={() => cancelAdvance.mutateAsync({ params: { id } })}
         onClose={() => setIsCancelling(false)}

@@ -1,6 +1,5 @@
 import { getWeekStart, type Assignment } from '@relais/contracts';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,24 +9,19 @@ import { useFormats } from '../../i18n/use-formats';
 import { useTimesheet } from '../time-entries/use-timesheet';
 import { openEvaluation } from './assignment-actions';
 import { AssignmentHero } from './assignment-details';
+import { ViewHoursButton } from './view-hours-button';
 
 export function ActiveAssignmentCard({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation('assignments');
-  const { today, formatDuration } = useFormats();
+  const { today } = useFormats();
   const timesheet = useTimesheet(getWeekStart(today)).data;
-  const weekFacts = timesheet && [
-    { label: t('facts.week'), value: formatDuration(timesheet.workedMinutes) },
-  ];
   return (
-    <AssignmentHero assignment={assignment} extraFacts={weekFacts}>
+    <AssignmentHero assignment={assignment} weekMinutes={timesheet?.workedMinutes}>
       <Row gap={8} isWrapping>
-        <Button
-          variant="accent"
-          isCompact
-          isFlexible
-          icon={Clock}
+        <ViewHoursButton
+          assignment={assignment}
           label={t('viewHours')}
-          onPress={() => router.push('/hours')}
+          getPath={(date) => `/hours?date=${date}`}
         />
         <Button
           variant="onBrand"

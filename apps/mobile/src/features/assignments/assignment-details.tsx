@@ -1,8 +1,6 @@
 import {
-  addCalendarDays,
   capitalizeText,
   formatPhoneNumber,
-  getWeekStart,
   type Assignment,
   type UsualHours,
 } from '@relais/contracts';
@@ -29,17 +27,28 @@ import { formatShiftTimes, formatWorkplace, useAssignmentFormats } from './use-a
 
 interface AssignmentHeroProps {
   assignment: Assignment;
-  extraFacts?: { label: string; value: string }[];
+  weekMinutes?: number;
   children?: ReactNode;
 }
 
 export function AssignmentHero({
   assignment,
-  extraFacts = [],
+  weekMinutes,
   children,
 }: AssignmentHeroProps): ReactElement {
   const { t } = useTranslation('assignments');
   const { formatShortPeriod, formatHourlyRate } = useAssignmentFormats();
+  const { formatDate, formatDuration } = useFormats();
+  const rate = { label: t('facts.rate'), value: formatHourlyRate(assignment.hourlyRateCents) };
+  // Three facts fit on a phone only when the period is reduced to its end.
+  const facts =
+    weekMinutes === undefined
+      ? [{ label: t('facts.period'), value: formatShortPeriod(assignment) }, rate]
+      : [
+          { label: t('facts.end'), value: formatDate(assignment.endDate, 'dayMonth') },
+          rate,
+          { label: t('facts.week'), value: formatDuration(weekMinutes) },
+        ];
   return (
     <HeroCard
       heading={{
@@ -48,29 +57,19 @@ export function AssignmentHero({
         subtitle: formatWorkplace(assignment),
       }}
     >
-      <HeroFacts
-        facts={[
-          { label: t('facts.period'), value: formatShortPeriod(assignment) },
-          { label: t('facts.rate'), value: formatHourlyRate(assignment.hourlyRateCents) },
-          ...extraFacts,
-        ]}
-      />
+      <HeroFacts facts={facts} />
       {children}
     </HeroCard>
   );
 }
 
 function UsualHoursRow({ usualHours }: { usualHours: UsualHours }): ReactElement {
-  const { today, formatDate } = useFormats();
-  const { formatShiftDetails } = useAssignmentFormats();
-  const weekdayNames = usualHours.isoWeekdays.map((isoWeekday) =>
-    formatDate(addCalendarDays(getWeekStart(today), isoWeekday - 1), 'weekday'),
-  );
+  const { formatShiftDetails, formatWeekdays } = useAssignmentFormats();
   return (
     <ListRow
       leading={<IconTile icon={Clock} />}
       title={formatShiftTimes(usualHours)}
-      subtitle={`${capitalizeText(weekdayNames.join(', '))}\n${formatShiftDetails(usualHours)}`}
+      subtitle={`${capitalizeText(formatWeekdays(usualHours.isoWeekdays))}\n${formatShiftDetails(usualHours)}`}
     />
   );
 }

@@ -1,13 +1,11 @@
 import type { Assignment } from '@relais/contracts';
-import { router, useLocalSearchParams } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
+import { useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   IconTile,
   ListCard,
   ListRow,
@@ -19,24 +17,20 @@ import { openPath } from '../../navigation/worker-tabs';
 import { AssignmentActions } from './assignment-actions';
 import { AssignmentHero, AssignmentPracticalDetails } from './assignment-details';
 import { useAssignment } from './use-assignment';
+import { ViewHoursButton } from './view-hours-button';
 
 function AssignmentContent({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation('assignments');
-  const { status, endDate, jobTitle, clientName } = assignment;
-  const hoursPath = status === 'ended' ? `/hours?date=${endDate}` : '/hours';
+  const { jobTitle, clientName } = assignment;
   const subject = encodeURIComponent(`${jobTitle} · ${clientName}`);
   return (
     <>
       <AssignmentHero assignment={assignment}>
-        {(status === 'active' || status === 'ended') && (
-          <Button
-            variant="accent"
-            isCompact
-            icon={Clock}
-            label={t('viewHours')}
-            onPress={() => router.push(hoursPath)}
-          />
-        )}
+        <ViewHoursButton
+          assignment={assignment}
+          label={t('viewHours')}
+          getPath={(date) => `/hours?date=${date}`}
+        />
       </AssignmentHero>
       <AssignmentActions assignment={assignment} />
       {assignment.isEvaluated && <Banner tone="success" message={t('evaluated')} />}

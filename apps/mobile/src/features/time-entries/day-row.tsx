@@ -8,6 +8,8 @@ interface DayRowProps {
   date: string;
   title: string;
   subtitle: string;
+  /** A wide chip, under the subtitle. */
+  status?: ReactNode;
   /** At the end of the row, inside its pressable area. */
   trailing?: ReactNode;
   /** A control beside the pressable area. */
@@ -40,6 +42,7 @@ export function DayRow({
   date,
   title,
   subtitle,
+  status,
   trailing,
   action,
   onPress,
@@ -53,6 +56,7 @@ export function DayRow({
           <Text variant="label" color="textSecondary">
             {subtitle}
           </Text>
+          {status}
         </Column>
         {trailing}
       </Row>

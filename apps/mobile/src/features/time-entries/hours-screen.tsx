@@ -1,4 +1,3 @@
-import { getWeekStart } from '@relais/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactElement } from 'react';

@@ -1,10 +1,12 @@
 import { estimateWorkedMinutes, pickShift } from '@relais/contracts';
+import { parseISO } from 'date-fns/parseISO';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, StatusChip, useToasts } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { useServices } from '../../runtime/use-services';
 import { formatShiftTimes } from '../assignments/use-assignment-formats';
 import { DayRow } from './day-row';
 import { useEnqueueTimeEntry } from './use-enqueue-time-entry';
@@ -20,6 +22,7 @@ export function PlannedDayRow({
 }): ReactElement {
   const { t } = useTranslation('timeEntries');
   const { today, formatDate, formatDuration } = useFormats();
+  const { clock } = useServices();
   const { showError } = useToasts();
   const enqueueTimeEntry = useEnqueueTimeEntry();
   const { workDate } = day;
@@ -31,7 +34,8 @@ export function PlannedDayRow({
       }
     : { title: clientName, subtitle: jobTitle };
 
-  if (workDate > today)
+  // In the morning, a night worker must not be offered tonight's shift in place of last night's.
+  if (parseISO(`${workDate}T${usualHours?.startTime ?? '00:00'}`) > clock.getCurrentTime())
     return <DayRow {...texts} date={workDate} trailing={<StatusChip label={t('upcoming')} />} />;
   return (
     <DayRow

@@ -55,6 +55,7 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
         title={formatShiftTimes(timeEntry)}
         subtitle={formatShiftDetails(timeEntry)}
         action={action}
+        status={queueItem && <QueueStatusChip item={queueItem} />}
         onPress={onPress}
         trailing={
           <Column align="flex-end">
@@ -64,11 +65,7 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
             >
               {formatDuration(timeEntry.workedMinutes)}
             </Text>
-            {queueItem ? (
-              <QueueStatusChip item={queueItem} />
-            ) : (
-              <TimeEntryStatusChip status={status} />
-            )}
+            {!queueItem && <TimeEntryStatusChip status={status} />}
           </Column>
         }
       />

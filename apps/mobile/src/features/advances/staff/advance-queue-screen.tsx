@@ -20,11 +20,8 @@ import { AdvanceReviewDetail } from './advance-review-screen';
 export function AdvanceQueueScreen(): ReactElement {
   const { t } = useTranslation('advancesStaff');
   const { formatDayAndTime, formatWholeEuros } = useFormats();
-  const { stage = 'requested', userId } = useLocalSearchParams<{
-    stage?: AdvanceStage;
-    userId?: string;
-  }>();
-  const advancesQuery = useApiListQuery('listStaffAdvances', { query: { stage, userId } });
+  const { stage = 'requested' } = useLocalSearchParams<{ stage?: AdvanceStage }>();
+  const advancesQuery = useApiListQuery('listStaffAdvances', { query: { stage } });
   const selection = useStableSelection('/staff/advances', advancesQuery.data?.items, stage);
   const { selectedId } = selection;
 

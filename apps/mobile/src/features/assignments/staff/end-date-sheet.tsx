@@ -43,6 +43,16 @@ export function EndDateSheet({ assignment, action, onClose }: EndDateSheetProps)
     },
   });
 
+  if (isDocumentWarning(changeEndDate.error)) {
+    return (
+      <DocumentProblemSheet
+        error={changeEndDate.error}
+        userId={user.id}
+        onConfirmWarning={form.submitForm}
+        onClose={changeEndDate.reset}
+      />
+    );
+  }
   return (
     <BottomSheet
       isOpen
@@ -54,12 +64,6 @@ export function EndDateSheet({ assignment, action, onClose }: EndDateSheetProps)
         {t('currentEnd', { date: formatDate(endDate, 'weekdayDateLong') })}
       </Text>
       <FormDateTimeField {...dateLimits} form={form} name="endDate" label={t('newEndDate')} />
-      <DocumentProblemSheet
-        error={changeEndDate.error}
-        userId={user.id}
-        onConfirmWarning={form.submitForm}
-        onClose={changeEndDate.reset}
-      />
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { formatFullName } from '@relais/contracts';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,9 +26,8 @@ type Scope = (typeof SCOPES)[number];
 export function StaffAssignmentListScreen(): ReactElement {
   const { t } = useTranslation('assignmentsStaff');
   const { formatShortPeriod } = useAssignmentFormats();
-  const { userId } = useLocalSearchParams<{ userId?: string }>();
   const [scope, setScope] = useState<Scope>('current');
-  const assignmentsQuery = useApiListQuery('listStaffAssignments', { query: { scope, userId } });
+  const assignmentsQuery = useApiListQuery('listStaffAssignments', { query: { scope } });
   const selection = useStableSelection('/staff/assignments', assignmentsQuery.data?.items, scope);
   const { selectedId } = selection;
 

@@ -1,31 +1,26 @@
 import { formatFullName, type StaffAssignment } from '@relais/contracts';
-import { router, useLocalSearchParams } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../../api';
-import { Button, ListSkeleton, QueryView, Screen } from '../../../design-system';
+import { ListSkeleton, QueryView, Screen } from '../../../design-system';
 import { AssignmentHero, AssignmentPracticalDetails } from '../assignment-details';
+import { ViewHoursButton } from '../view-hours-button';
 import { PersonLinkButton } from './person-link-button';
 import { StaffAssignmentActions } from './staff-assignment-actions';
 
 function StaffAssignmentContent({ assignment }: { assignment: StaffAssignment }): ReactElement {
   const { t } = useTranslation('assignmentsStaff');
-  const { status, user, endDate } = assignment;
-  const timesheetId = status === 'ended' ? `${user.id}_${endDate}` : user.id;
+  const { status, user } = assignment;
   return (
     <>
       <AssignmentHero assignment={assignment}>
-        {(status === 'active' || status === 'ended') && (
-          <Button
-            variant="accent"
-            isCompact
-            icon={Clock}
-            label={t('viewHours')}
-            onPress={() => router.push(`/staff/time-entries/${timesheetId}`)}
-          />
-        )}
+        <ViewHoursButton
+          assignment={assignment}
+          label={t('viewHours')}
+          getPath={(date) => `/staff/time-entries/${user.id}_${date}`}
+        />
       </AssignmentHero>
       {status !== 'cancelled' && <StaffAssignmentActions assignment={assignment} />}
       <AssignmentPracticalDetails assignment={assignment} />

@@ -3,7 +3,7 @@ import { defineTranslations } from '../../../i18n/define-translations';
 export const evaluationsStaffTranslations = defineTranslations({
   fr: {
     title: 'Évaluations',
-    subtitle: 'Par client, sécurité basse en premier',
+    subtitle: 'Sécurité basse en premier',
     evaluationCount_one: '{{count}} avis',
     evaluationCount_other: '{{count}} avis',
     lowSafetyCount_one: '{{count}} alerte sécurité',
@@ -13,7 +13,7 @@ export const evaluationsStaffTranslations = defineTranslations({
   },
   en: {
     title: 'Evaluations',
-    subtitle: 'By client, low safety first',
+    subtitle: 'Low safety first',
     evaluationCount_one: '{{count}} evaluation',
     evaluationCount_other: '{{count}} evaluations',
     lowSafetyCount_one: '{{count}} safety alert',

@@ -1,9 +1,19 @@
 import { saveCommunes } from '@relais/server/features/communes/save-communes';
 import type { Services } from '@relais/server/services';
+import { subDays } from 'date-fns/subDays';
 
 import { createDemoAgency } from './create-demo-agency';
 import { demoSeeders } from './demo-seeders';
 import { loadDemoCommunes } from './load-demo-communes';
+
+async function markOldNotificationsRead({ database, clock }: Services): Promise<void> {
+  const readAt = subDays(clock.getCurrentTime(), 4).toISOString();
+  await database
+    .updateTable('notifications')
+    .set({ readAt })
+    .where('createdAt', '<', readAt)
+    .execute();
+}
 
 /** Creates the demo agency unless the database has a branch. Imported communes are kept. */
 export async function seedEmptyDatabase(services: Services): Promise<void> {
@@ -14,4 +24,5 @@ export async function seedEmptyDatabase(services: Services): Promise<void> {
   }
   const agency = await createDemoAgency(services);
   for (const seedFeature of demoSeeders) await seedFeature(agency);
+  await markOldNotificationsRead(services);
 }

@@ -1,9 +1,12 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Locale } from '../locale';
+
+const DATE_LOCALES = { fr, en: enGB };
 
 const DATE_PATTERNS = {
   /** `11 janv.` */
@@ -37,5 +40,10 @@ export function formatDate(locale: Locale, value: string | Date, style: DateStyl
   const date = typeof value === 'string' ? parseISO(value) : value;
   const dayPattern = locale === 'fr' && date.getDate() === 1 ? "d'er'" : 'd';
   const pattern = DATE_PATTERNS[style].replace('d ', `${dayPattern}\u00a0`);
-  return format(date, pattern, { locale: locale === 'fr' ? fr : enGB });
+  return format(date, pattern, { locale: DATE_LOCALES[locale] });
+}
+
+/** `5 heures`, `2 jours` */
+export function formatAge(locale: Locale, instant: string, currentTime: Date): string {
+  return formatDistanceStrict(instant, currentTime, { locale: DATE_LOCALES[locale] });
 }

@@ -1,4 +1,4 @@
-import type { StaffQueues } from '@relais/contracts';
+import { formatAge, type StaffQueues } from '@relais/contracts';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, IconTile, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { openStaffSection, STAFF_SECTIONS } from '../../navigation/staff/staff-sections';
+import { useCurrentTime } from '../documents/use-current-time';
 
 const MIN_CARD_WIDTH = 134;
 const QUEUE_SECTIONS = STAFF_SECTIONS.filter((section) => section.group === 'queues').filter(
@@ -16,7 +17,8 @@ const QUEUE_SECTIONS = STAFF_SECTIONS.filter((section) => section.group === 'que
 /** One card a queue; the first queue that has items is highlighted. */
 export function QueueCards({ queues }: { queues: StaffQueues }): ReactElement {
   const { t } = useTranslation('today');
-  const { formatNumber, formatTimestamp } = useFormats();
+  const { locale, formatNumber } = useFormats();
+  const currentTime = useCurrentTime();
   const { fontScale } = useWindowDimensions();
   const highlightedSection = QUEUE_SECTIONS.find(({ name }) => queues[name].itemCount > 0);
 
@@ -49,7 +51,9 @@ export function QueueCards({ queues }: { queues: StaffQueues }): ReactElement {
               {t(`queues.${section.name}`, { count: itemCount })}
             </Text>
             <Text variant="label" color={isHighlighted ? 'onBrandSecondary' : 'textSecondary'}>
-              {oldestAt ? t('waitingSince', { time: formatTimestamp(oldestAt) }) : t('upToDate')}
+              {oldestAt
+                ? t('waitingSince', { age: formatAge(locale, oldestAt, currentTime) })
+                : t('upToDate')}
             </Text>
           </Card>
         );

@@ -7,7 +7,7 @@ export const todayTranslations = defineTranslations({
     summary_other: '{{count}} éléments à traiter',
     searchPeople: 'Rechercher un profil',
     publishOffer: 'Publier une offre',
-    waitingSince: 'Depuis : {{time}}',
+    waitingSince: 'Depuis {{age}}',
     upToDate: 'Tout est à jour',
     queues: {
       applications_one: 'Candidature à lire',
@@ -55,7 +55,7 @@ export const todayTranslations = defineTranslations({
     summary_other: '{{count}} items to handle',
     searchPeople: 'Find a person',
     publishOffer: 'Publish an offer',
-    waitingSince: 'Since {{time}}',
+    waitingSince: 'For {{age}}',
     upToDate: 'All up to date',
     queues: {
       applications_one: 'Application to read',

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, EmptyState, Row, SCREEN_MARGIN, useTheme } from '../../design-system';
+import { Column, Row, SCREEN_MARGIN, Text, useTheme } from '../../design-system';
 import {
   StaffSectionScreen,
   TABLET_TOP_PADDING,
@@ -70,11 +70,12 @@ export function StaffSplitScreen({
           style={{ paddingTop: TABLET_TOP_PADDING, borderLeftWidth: 1, borderColor: colors.border }}
         >
           {detail || (
-            <EmptyState
-              illustration="emptyApplications"
-              title={t('noSelection.title')}
-              message={t('noSelection.message')}
-            />
+            <Column isFlexible gap={4} align="center" justify="center">
+              <Text variant="titleSmall" color="textSecondary">
+                {t('noSelection.title')}
+              </Text>
+              <Text color="textSecondary">{t('noSelection.message')}</Text>
+            </Column>
           )}
         </Column>
       )}

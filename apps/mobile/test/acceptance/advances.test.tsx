@@ -84,6 +84,26 @@ describe('worker', () => {
     expect(await listAdvances(worker)).toMatchObject([{ amountCents: 11_000, note: 'Loyer' }]);
   });
 
+  it('sends a request from Home in two taps', async () => {
+    await renderApp({ user: await server.createTempWorker(TWENTY_HOURS) });
+
+    await pressButton(/120\s€/);
+    await pressButton('Demander 100 €');
+
+    expect(await screen.findByText('Demande envoyée')).toBeOnTheScreen();
+  });
+
+  it('lists a refused request with its reason', async () => {
+    const { worker } = await createRequest(
+      {},
+      { status: 'refused', refuseReason: 'RIB à remplacer' },
+    );
+
+    await renderApp({ user: worker, path: '/pay?tab=advances' });
+
+    expect(await screen.findByText('8 janv. 2027 · RIB à remplacer')).toBeOnTheScreen();
+  });
+
   it('asks for whole euros', async () => {
     await openRequestForm();
 

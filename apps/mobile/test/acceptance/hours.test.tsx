@@ -31,6 +31,17 @@ describe('hours', () => {
     expect(await screen.findByText('À venir')).toBeOnTheScreen();
   });
 
+  it('queues hours offline when only Home has loaded', async () => {
+    const { device } = await openAsWorker('/');
+    await screen.findByText('Jour 5 sur 20');
+    device.network.setOnline(false);
+    await pressButton(/Cette semaine/);
+
+    await pressButton(CONFIRM_FRIDAY);
+
+    expect(await screen.findByText('En attente d’envoi')).toBeOnTheScreen();
+  });
+
   it('sends an offline entry after a restart', async () => {
     const { worker, device } = await openAsWorker('/hours');
     await screen.findByText('sur 35 h prévues');

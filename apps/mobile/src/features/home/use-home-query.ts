@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useApiQuery } from '../../api';
 import { primeApiQuery } from '../../api/use-api-query';
 
-/** Home's response also lets My file and the current assignment open offline, unvisited. */
+/** Home's response also lets My file, this week's hours and the assignment open offline, unvisited. */
 export function useHomeQuery(): UseQueryResult<Home> {
   const queryClient = useQueryClient();
   const homeQuery = useApiQuery('getHome');
@@ -19,7 +19,14 @@ export function useHomeQuery(): UseQueryResult<Home> {
       { items: home.documents },
       dataUpdatedAt,
     );
-    const assignment = home.currentWeek?.assignment;
+    if (!home.currentWeek) return;
+    const { assignment, timesheet } = home.currentWeek;
+    primeApiQuery(
+      queryClient,
+      ['getTimesheet', { query: { weekStart: timesheet.weekStart } }],
+      timesheet,
+      dataUpdatedAt,
+    );
     if (assignment)
       primeApiQuery(
         queryClient,

@@ -79,14 +79,14 @@ export function WeekMetrics({ week }: { week: CurrentWeek }): ReactElement {
   const { t } = useTranslation('home');
   const { formatDuration } = useFormats();
   const caption =
-    week.plannedMinutes > 0
-      ? t('plannedHours', { duration: formatDuration(week.plannedMinutes) })
+    week.timesheet.plannedMinutes > 0
+      ? t('plannedHours', { duration: formatDuration(week.timesheet.plannedMinutes) })
       : t('workedHours');
   return (
     <Row gap={12} align="stretch" isWrapping>
       <MetricCard
         label={t('thisWeek')}
-        value={formatDuration(week.workedMinutes)}
+        value={formatDuration(week.timesheet.workedMinutes)}
         caption={caption}
         path="/hours"
       />

@@ -1,4 +1,5 @@
 import {
+  addCalendarDays,
   estimateWorkedMinutes,
   getWeekStart,
   isCountedTimeEntry,
@@ -10,6 +11,7 @@ import {
 
 import { useApiQuery } from '../../api';
 import type { QueryState } from '../../design-system';
+import { useFormats } from '../../i18n/use-formats';
 import type { QueueItem } from '../../offline/queue-item';
 import { useQueuedItems } from '../../offline/use-upload-queue';
 
@@ -60,6 +62,9 @@ function mergeQueueItems(
 
 /** The user's week, with the entries that are still in the upload queue. */
 export function useTimesheet(weekStart: string): QueryState<LocalTimesheet> {
+  const nextWeekStart = addCalendarDays(getWeekStart(useFormats().today), 7);
+  // Caching next week lets the user enter Monday's hours without a connection.
+  useApiQuery('getTimesheet', { query: { weekStart: nextWeekStart } });
   const { data, error, dataUpdatedAt, refetch } = useApiQuery('getTimesheet', {
     query: { weekStart },
   });

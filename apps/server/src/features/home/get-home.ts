@@ -59,11 +59,9 @@ async function getCurrentWeek(services: Services, user: AuthenticatedUser): Prom
     findCurrentAssignment(services, user),
     getTimesheet(services, user),
   ]);
-  const { workedMinutes, plannedMinutes } = timesheet;
   return {
     assignment,
-    workedMinutes,
-    plannedMinutes,
+    timesheet,
     advanceEligibility: await getTimesheetEligibility(services, user.id, timesheet),
   };
 }

@@ -5,12 +5,12 @@ import { interviewSchema } from '../applications';
 import { assignmentSchema } from '../assignments';
 import { documentRowSchema } from '../documents';
 import { recommendedOffersSchema } from '../offers';
+import { timesheetSchema } from '../time-entries';
 
 const currentWeekSchema = object({
   /** The active assignment, or else the next one. */
   assignment: assignmentSchema.nullable().defined(),
-  workedMinutes: number().integer().required(),
-  plannedMinutes: number().integer().required(),
+  timesheet: timesheetSchema,
   advanceEligibility: advanceEligibilitySchema,
 });
 export type CurrentWeek = InferType<typeof currentWeekSchema>;

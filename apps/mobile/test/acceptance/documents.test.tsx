@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { importFiles, photographPages, sendPhotographedPages } from '../document-actions';
 import { renderApp } from '../render-app';
-import { fillField, pickDateTime, pressButton, pressControl } from '../user-actions';
+import { fillField, pickDateTime, pressButton } from '../user-actions';
 
 let candidate;
 let staff;

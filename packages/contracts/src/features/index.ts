@@ -25,6 +25,7 @@ import { todayRoutes } from './today/routes';
 export * from './advances';
 export * from './applications';
 export * from './assignments';
+export * from './audit';
 export * from './auth';
 export * from './benefits';
 export * from './branches';

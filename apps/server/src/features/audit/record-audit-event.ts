@@ -1,10 +1,11 @@
+import type { AuditAction } from '@relais/contracts';
+
 import type { Database } from '../../database/create-database';
 import type { AuditDetails } from './tables';
 
 export interface AuditEvent {
   actorId: string | null;
-  /** `resource.past_participle`, such as `document.approved`. */
-  action: `${string}.${string}`;
+  action: AuditAction;
   /** The person whose record was read or changed. */
   subjectUserId?: string;
   resourceId?: string;

@@ -1,3 +1,4 @@
+import type { AuditAction } from '@relais/contracts';
 import type { Generated } from 'kysely';
 
 import type { Json, Timestamp } from '../../database/column-types';
@@ -9,7 +10,7 @@ export interface AuditTables {
     id: Generated<string>;
     /** Null when a job or the CLI acted. */
     actorId: string | null;
-    action: string;
+    action: AuditAction;
     subjectUserId: string | null;
     resourceId: string | null;
     details: Json<AuditDetails> | null;

@@ -1,4 +1,4 @@
-import type { CreateOfferRequest, OfferFields, StaffOffer } from '@relais/contracts';
+import type { AuditAction, CreateOfferRequest, OfferFields, StaffOffer } from '@relais/contracts';
 
 import type { Transaction } from '../../database/create-database';
 import { claimRequestId } from '../../database/idempotency';
@@ -16,7 +16,7 @@ async function recordOfferChange(
   transaction: Transaction,
   staff: AuthenticatedUser,
   offerId: string,
-  action: `offer.${string}`,
+  action: AuditAction,
   createdAt: Date,
 ): Promise<StaffOffer> {
   const offer = await getStaffOffer(transaction, staff, offerId);

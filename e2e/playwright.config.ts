@@ -18,7 +18,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
   },
   projects: [
-    { name: 'flows', testMatch: 'flows/*.spec.ts' },
+    { name: 'flows', testMatch: 'flows/*.spec.ts', use: { screenshot: 'only-on-failure' } },
     { name: 'screenshots', testMatch: 'captures/*.ts', teardown: 'contact-sheets' },
     { name: 'contact-sheets', testMatch: 'support/write-contact-sheets.ts' },
   ],

@@ -24,6 +24,7 @@ export function AttachmentButton({
         onSelect={async (source) => {
           const [file] = await importFiles(source);
           if (file) onAttach(file);
+          return file !== undefined;
         }}
       />
     </>

@@ -25,6 +25,7 @@ import {
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useCurrentUser } from '../../runtime/use-services';
+import { useAssignmentFormats } from '../assignments/use-assignment-formats';
 import { useFileActions } from '../files/use-file-actions';
 
 /** A drawn sheet of paper, light in both themes. */
@@ -74,6 +75,7 @@ export function CertificateCard({
 }): ReactElement {
   const { t } = useTranslation(['payDocuments', 'files']);
   const { formatDate } = useFormats();
+  const { formatShortPeriod } = useAssignmentFormats();
   const { saveFile, shareFile } = useFileActions();
   const { id, assignment, file, publishedAt } = certificate;
   return (
@@ -85,12 +87,7 @@ export function CertificateCard({
           title={t('certificateTitle')}
           subtitle={assignment && `${assignment.jobTitle} · ${assignment.clientName}`}
         />
-        {assignment && (
-          <DetailRow
-            label={t('period')}
-            value={`${formatDate(assignment.startDate, 'dayMonth')} – ${formatDate(assignment.endDate, 'date')}`}
-          />
-        )}
+        {assignment && <DetailRow label={t('period')} value={formatShortPeriod(assignment)} />}
         <DetailRow
           label={t('certificatePublishedOn')}
           value={formatDate(publishedAt, 'dateLong')}

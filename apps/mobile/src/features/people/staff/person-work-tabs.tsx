@@ -10,6 +10,7 @@ import { Button, Divider, IconText, ListRow, QueryList } from '../../../design-s
 import { useFormats } from '../../../i18n/use-formats';
 import { AdvanceStatusChip } from '../../advances/advance-status-chip';
 import { AssignmentStatusChip } from '../../assignments/assignment-status-chip';
+import { useAssignmentFormats } from '../../assignments/use-assignment-formats';
 import { StaffPayDocumentCard } from '../../pay-documents/staff/staff-pay-document-card';
 import { TimeEntryStatusChip } from '../../time-entries/time-entry-status-chip';
 
@@ -19,7 +20,7 @@ interface PersonTabProps {
 
 export function PersonAssignmentsTab({ userId }: PersonTabProps): ReactElement {
   const { t } = useTranslation('people');
-  const { formatDate } = useFormats();
+  const { formatShortPeriod } = useAssignmentFormats();
   return (
     <QueryList
       query={useApiListQuery('listStaffAssignments', { query: { userId } })}
@@ -28,7 +29,7 @@ export function PersonAssignmentsTab({ userId }: PersonTabProps): ReactElement {
       renderItem={({ item }) => (
         <ListRow
           title={item.jobTitle}
-          subtitle={`${item.clientName} · ${formatDate(item.startDate, 'dayMonth')} – ${formatDate(item.endDate, 'date')}`}
+          subtitle={`${item.clientName} · ${formatShortPeriod(item)}`}
           trailing={<AssignmentStatusChip status={item.status} />}
           onPress={() => router.push(`/staff/assignments/${item.id}`)}
         />

@@ -21,7 +21,7 @@ export function PlannedDayRow({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation('timeEntries');
-  const { today, formatDate, formatDuration } = useFormats();
+  const { formatDate, formatDuration } = useFormats();
   const { clock } = useServices();
   const { showError } = useToasts();
   const enqueueTimeEntry = useEnqueueTimeEntry();

@@ -44,7 +44,7 @@ function WeekTotals({ timesheet }: { timesheet: Timesheet }): ReactElement {
               : t('worked')}
           </Text>
         </Column>
-        <Column accessible gap={2} align="flex-end">
+        <Column accessible gap={2} align="flex-end" style={{ flexGrow: 1 }}>
           <Text variant="titleMedium" color="onBrand">
             {formatMoney(calculatePayCents(payLines))}
           </Text>

@@ -22,6 +22,7 @@ export interface Config {
   trustedProxies: string[];
   tokenSecret: string;
   encryptionKey: Buffer;
+  isStaffTotpRequired: boolean;
   featureFlags: FeatureFlags;
   minimumWageCents: number;
   advanceSharePercent: number;
@@ -52,6 +53,7 @@ const environmentSchema = object({
     /^[A-Za-z0-9+/]{43}=$/,
     'must be 32 bytes in base64',
   ),
+  STAFF_TOTP_REQUIRED: string().oneOf(['true', 'false'], 'must be true or false').default('true'),
   FEATURE_FLAGS: string().test(
     'flags',
     `must list NAME=true or NAME=false, with NAME among ${FLAG_NAMES.join(', ')}`,
@@ -87,6 +89,7 @@ export function loadConfig(environment: Environment): Config {
     trustedProxies: splitList(variables.TRUSTED_PROXIES),
     tokenSecret: variables.TOKEN_SECRET,
     encryptionKey: Buffer.from(variables.FILE_ENCRYPTION_KEY, 'base64'),
+    isStaffTotpRequired: variables.STAFF_TOTP_REQUIRED === 'true',
     featureFlags: parseFeatureFlags(variables.FEATURE_FLAGS),
     minimumWageCents: variables.MINIMUM_WAGE_CENTS,
     advanceSharePercent: variables.ADVANCE_SHARE_PERCENT,

@@ -4,6 +4,7 @@ import { request as createRequest } from 'node:http';
 
 import { createApiClient, sendApiRequest } from '@relais/contracts';
 import { sql } from 'kysely';
+import { TOTP } from 'otpauth';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
@@ -15,7 +16,9 @@ import {
 import { features } from '../src/features';
 import {
   connectLiveEvents,
+  createAdministrator,
   createCandidate,
+  createStaff,
   downloadFile,
   sendMessage,
   testServer,
@@ -55,14 +58,21 @@ function createInstanceClient({ url }, accessToken) {
 }
 
 /** Signs in on the first instance, and returns that session on each instance. */
-async function signInOnInstances({ email, password }) {
+async function signInOnInstances({ email, password }, totpCode) {
   const { accessToken } = await createInstanceClient(instances[0]).signIn({
-    body: { email, password },
+    body: { email, password, totpCode },
   });
   return instances.map((instance) => ({
     accessToken,
     client: createInstanceClient(instance, accessToken),
   }));
+}
+
+async function signInStaffOnInstances({ email, password }) {
+  const { secret } = await createInstanceClient(instances[1]).startTotpEnrolment({
+    body: { email, password },
+  });
+  return signInOnInstances({ email, password }, new TOTP({ secret }).generate());
 }
 
 it.each(['/health/live', '/health/ready'])('answers %s', async (path) => {
@@ -93,6 +103,28 @@ it('relays a change made on the other instance', async () => {
   await sendMessage(firstSession);
 
   await expect.poll(() => connection.events).toMatchObject([{ topics: ['messages'] }]);
+});
+
+it('requires a second factor from staff by default', async () => {
+  await expect(signInOnInstances(await createStaff())).rejects.toMatchObject({
+    code: 'totp_enrolment_required',
+  });
+});
+
+it("closes a deactivated staff member's access and WebSockets on both instances", async () => {
+  const staff = await createStaff();
+  const sessions = await signInStaffOnInstances(staff);
+  const [administratorSession] = await signInStaffOnInstances(await createAdministrator());
+  const connectToInstances = () =>
+    Promise.all(instances.map(({ url }) => connectLiveEvents(sessions[0].accessToken, url)));
+  const connections = await connectToInstances();
+
+  await administratorSession.client.deactivateStaffMember({ params: { id: staff.id } });
+
+  for (const { client } of sessions)
+    await expect(client.getMe()).rejects.toMatchObject({ status: 401 });
+  await expect.poll(() => connections.map(({ closeCode }) => closeCode)).toEqual([1012, 1012]);
+  expect((await connectToInstances()).map(({ closeCode }) => closeCode)).toEqual([4401, 4401]);
 });
 
 it('runs each missed daily job once when two instances start', async () => {

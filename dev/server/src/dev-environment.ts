@@ -19,5 +19,6 @@ export const DEV_ENVIRONMENT = {
   CORS_ORIGINS: '*',
   TOKEN_SECRET: 'development-only-token-secret-4f9Kq2xZ7bWm',
   FILE_ENCRYPTION_KEY: Buffer.from('development-only-key-8Hc3Rv6YpT1').toString('base64'),
+  STAFF_TOTP_REQUIRED: 'false',
   LOG_LEVEL: 'warn',
 } satisfies Environment;

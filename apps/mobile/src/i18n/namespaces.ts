@@ -1,3 +1,4 @@
+import { administrationErrorMessages } from '../features/administration/error-translations';
 import { advancesErrorMessages } from '../features/advances/error-translations';
 import { advancesStaffTranslations } from '../features/advances/staff/translations';
 import { advancesTranslations } from '../features/advances/translations';
@@ -9,6 +10,7 @@ import {
 import { assignmentsErrorMessages } from '../features/assignments/error-translations';
 import { assignmentsStaffTranslations } from '../features/assignments/staff/translations';
 import { assignmentsTranslations } from '../features/assignments/translations';
+import { totpErrorMessages } from '../features/auth/totp/error-translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { benefitsErrorMessages, benefitsTranslations } from '../features/benefits/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
@@ -33,6 +35,7 @@ import {
   payDocumentsTranslations,
 } from '../features/pay-documents/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
+import { personalDataErrorMessages } from '../features/personal-data/error-translations';
 import { profileTranslations } from '../features/profile/translations';
 import { pushTranslations } from '../features/push/translations';
 import { settingsTranslations } from '../features/settings/translations';
@@ -83,9 +86,11 @@ export const namespaces = {
 };
 
 export const errorMessages = {
+  ...administrationErrorMessages,
   ...advancesErrorMessages,
   ...applicationsErrorMessages,
   ...assignmentsErrorMessages,
+  ...totpErrorMessages,
   ...authErrorMessages,
   ...benefitsErrorMessages,
   ...branchesErrorMessages,
@@ -98,6 +103,7 @@ export const errorMessages = {
   ...offersErrorMessages,
   ...payDocumentsErrorMessages,
   ...peopleErrorMessages,
+  ...personalDataErrorMessages,
   ...timeEntriesErrorMessages,
   ...commonErrorMessages,
 };

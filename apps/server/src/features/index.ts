@@ -1,7 +1,9 @@
 import type { Feature } from '../feature';
+import { administrationFeature } from './administration/routes';
 import { advancesFeature } from './advances/routes';
 import { applicationsFeature } from './applications/routes';
 import { assignmentsFeature } from './assignments/routes';
+import { auditFeature } from './audit/routes';
 import { authFeature } from './auth/routes';
 import { benefitsFeature } from './benefits/routes';
 import { branchesFeature } from './branches/routes';
@@ -18,16 +20,20 @@ import { notificationsFeature } from './notifications/routes';
 import { offersFeature } from './offers/routes';
 import { payDocumentsFeature } from './pay-documents/routes';
 import { peopleFeature } from './people/routes';
+import { personalDataFeature } from './personal-data/routes';
 import { profileFeature } from './profile/routes';
 import { pushFeature } from './push/routes';
 import { rateLimitsFeature } from './rate-limits/routes';
+import { settingsFeature } from './settings/routes';
 import { timeEntriesFeature } from './time-entries/routes';
 import { todayFeature } from './today/routes';
 
 export const features: Feature[] = [
+  administrationFeature,
   advancesFeature,
   applicationsFeature,
   assignmentsFeature,
+  auditFeature,
   authFeature,
   benefitsFeature,
   branchesFeature,
@@ -44,9 +50,11 @@ export const features: Feature[] = [
   offersFeature,
   payDocumentsFeature,
   peopleFeature,
+  personalDataFeature,
   profileFeature,
   pushFeature,
   rateLimitsFeature,
+  settingsFeature,
   timeEntriesFeature,
   todayFeature,
 ];

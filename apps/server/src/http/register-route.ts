@@ -10,13 +10,15 @@ import { validateInput } from './validate-input';
 
 async function authorizeRequest(
   services: Services,
-  { allowedRoles }: RouteDefinition,
+  { allowedRoles, allowsPendingDeletion }: RouteDefinition,
   request: FastifyRequest,
 ): Promise<AuthenticatedUser | undefined> {
   if (allowedRoles.includes('anonymous')) return undefined;
   const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!accessToken) throw new UnauthenticatedError('The Authorization header has no bearer token');
   const user = await authenticateUser(services, accessToken);
+  if (user.deletionRequestedAt && !allowsPendingDeletion)
+    throw new ForbiddenError('own_deletion_pending', `User ${user.id} has a deletion request`);
   const isAllowed =
     allowedRoles.includes(user.role) ||
     (user.isAdministrator && allowedRoles.includes('administrator'));

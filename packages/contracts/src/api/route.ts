@@ -31,12 +31,31 @@ export type Topic =
   | 'time_entries'
   | 'users';
 
+/** What changes when all of a user's records move to another branch or are purged. */
+export const USER_RECORD_TOPICS: Topic[] = [
+  'account',
+  'advances',
+  'applications',
+  'assignments',
+  'cvs',
+  'deletion_requests',
+  'documents',
+  'evaluations',
+  'messages',
+  'notifications',
+  'pay_documents',
+  'time_entries',
+  'users',
+];
+
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Path with `:name` parameters. */
   path: `/v1/${string}`;
   summary: string;
   allowedRoles: readonly [AllowedRole, ...AllowedRole[]];
+  /** A user whose deletion request is pending reaches only the routes that set this. */
+  allowsPendingDeletion?: true;
   /** What a GET route reads, or what another route changes. */
   topics: readonly Topic[];
   params?: AnyObjectSchema;

@@ -1,7 +1,9 @@
 import type { CommonErrorCode } from '../api/errors';
+import { administrationRoutes, type AdministrationErrorCode } from './administration/routes';
 import { advancesRoutes, type AdvancesErrorCode } from './advances/routes';
 import { applicationsRoutes, type ApplicationsErrorCode } from './applications/routes';
 import { assignmentsRoutes, type AssignmentsErrorCode } from './assignments/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes, type AuthErrorCode } from './auth/routes';
 import { benefitsRoutes } from './benefits/routes';
 import { branchesRoutes, type BranchesErrorCode } from './branches/routes';
@@ -17,11 +19,14 @@ import { notificationsRoutes } from './notifications/routes';
 import { offersRoutes, type OffersErrorCode } from './offers/routes';
 import { payDocumentsRoutes, type PayDocumentsErrorCode } from './pay-documents/routes';
 import { peopleRoutes, type PeopleErrorCode } from './people/routes';
+import { personalDataRoutes, type PersonalDataErrorCode } from './personal-data/routes';
 import { profileRoutes } from './profile/routes';
 import { pushRoutes } from './push/routes';
+import { settingsRoutes } from './settings/routes';
 import { timeEntriesRoutes, type TimeEntriesErrorCode } from './time-entries/routes';
 import { todayRoutes } from './today/routes';
 
+export * from './administration';
 export * from './advances';
 export * from './applications';
 export * from './assignments';
@@ -41,15 +46,19 @@ export * from './notifications';
 export * from './offers';
 export * from './pay-documents';
 export * from './people';
+export * from './personal-data';
 export * from './profile';
 export * from './push';
+export * from './settings';
 export * from './time-entries';
 export * from './today';
 
 export const apiRoutes = {
+  ...administrationRoutes,
   ...advancesRoutes,
   ...applicationsRoutes,
   ...assignmentsRoutes,
+  ...auditRoutes,
   ...authRoutes,
   ...benefitsRoutes,
   ...branchesRoutes,
@@ -65,14 +74,17 @@ export const apiRoutes = {
   ...offersRoutes,
   ...payDocumentsRoutes,
   ...peopleRoutes,
+  ...personalDataRoutes,
   ...profileRoutes,
   ...pushRoutes,
+  ...settingsRoutes,
   ...timeEntriesRoutes,
   ...todayRoutes,
 };
 
 export type ErrorCode =
   | CommonErrorCode
+  | AdministrationErrorCode
   | AdvancesErrorCode
   | ApplicationsErrorCode
   | AssignmentsErrorCode
@@ -86,4 +98,5 @@ export type ErrorCode =
   | OffersErrorCode
   | PayDocumentsErrorCode
   | PeopleErrorCode
+  | PersonalDataErrorCode
   | TimeEntriesErrorCode;

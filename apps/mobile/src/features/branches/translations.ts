@@ -28,6 +28,10 @@ export const branchesTranslations = defineTranslations({
 
 export const branchesErrorMessages = {
   branch_name_taken: { fr: 'Une agence porte déjà ce nom.', en: 'A branch already has this name.' },
+  opening_periods_overlap: {
+    fr: 'Cette plage en chevauche une autre.',
+    en: 'This period overlaps another one.',
+  },
   unknown_branch: {
     fr: 'Choisissez une agence de la liste.',
     en: 'Choose a branch from the list.',

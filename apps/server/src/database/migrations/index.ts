@@ -16,6 +16,8 @@ import { evaluationsMigration } from './013-evaluations';
 import { payDocumentsMigration } from './014-pay-documents';
 import { benefitsMigration } from './015-benefits';
 import { rateLimitsMigration } from './016-rate-limits';
+import { deletionMigration } from './017-deletion';
+import { administrationMigration } from './018-administration';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
@@ -35,4 +37,6 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '014-pay-documents': payDocumentsMigration,
   '015-benefits': benefitsMigration,
   '016-rate-limits': rateLimitsMigration,
+  '017-deletion': deletionMigration,
+  '018-administration': administrationMigration,
 };

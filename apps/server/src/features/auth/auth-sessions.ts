@@ -20,7 +20,7 @@ export async function issueTokens(
 ): Promise<AuthResult> {
   await transaction
     .updateTable('users')
-    .set({ lastActiveAt: services.clock.getCurrentTime() })
+    .set({ lastActiveAt: services.clock.getCurrentTime(), inactivityWarnedAt: null })
     .where('id', '=', authSession.userId)
     .execute();
   const user = await getUser(transaction, authSession.userId);

@@ -23,7 +23,7 @@ export interface AuthenticatedUser {
 export async function authenticateUser(
   services: Services,
   accessToken: string,
-): Promise<AuthenticatedUser> {
+): Promise<AuthenticatedUser & { deletionRequestedAt: string | null }> {
   const { sid } = await verifyToken(services, 'access', accessToken);
   const user = await services.database
     .selectFrom('authSessions')
@@ -37,6 +37,7 @@ export async function authenticateUser(
       'users.locale',
       'users.communeCode',
       'users.branchId',
+      'users.deletionRequestedAt',
       'branches.timeZone',
       sql<string[]>`array(select branch_id from staff_branches where user_id = users.id)`.as(
         'staffBranchIds',

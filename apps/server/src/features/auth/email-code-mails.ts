@@ -60,4 +60,30 @@ export const EMAIL_CODE_MAILS: Record<EmailCodePurpose, EmailCodeMail> = {
       },
     }),
   },
+  invitation: {
+    lifetimeMinutes: 7 * 24 * 60,
+    pagePath: '/accept-invitation',
+    createContent: (code, url) => ({
+      fr: {
+        subject: `Votre accès à l’espace agence ${brand.name}`,
+        heading: `Bienvenue dans l’équipe ${brand.name}`,
+        paragraphs: [
+          'Votre accès est prêt. Sur l’écran de connexion de l’application, touchez « J’ai reçu une invitation », puis saisissez ce code :',
+        ],
+        code,
+        action: { label: 'Choisir un mot de passe', url },
+        footnote: 'Le code et le lien sont valables 7 jours et ne servent qu’une fois.',
+      },
+      en: {
+        subject: `Your access to the ${brand.name} staff area`,
+        heading: `Welcome to the ${brand.name} team`,
+        paragraphs: [
+          'Your access is ready. On the app’s sign-in screen, tap “I have an invitation”, then enter this code:',
+        ],
+        code,
+        action: { label: 'Choose a password', url },
+        footnote: 'The code and the link are valid for 7 days and work once.',
+      },
+    }),
+  },
 };

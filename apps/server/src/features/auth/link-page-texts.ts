@@ -15,7 +15,8 @@ const frenchTexts = {
   resetDoneHeading: 'Mot de passe enregistré',
   resetDoneBody: 'Connectez-vous dans l’application avec ce mot de passe.',
   invalidHeading: 'Ce lien n’est plus valable',
-  invalidBody: 'Il a expiré ou a déjà servi. Demandez-en un nouveau dans l’application.',
+  invalidBody:
+    'Il a expiré ou a déjà servi. Demandez-en un nouveau dans l’application ou, pour une invitation, à votre agence.',
   openApp: 'Ouvrir l’application',
 };
 
@@ -36,7 +37,8 @@ export const LINK_PAGE_TEXTS: Localized<typeof frenchTexts> = {
     resetDoneHeading: 'Password saved',
     resetDoneBody: 'Sign in to the app with this password.',
     invalidHeading: 'This link is no longer valid',
-    invalidBody: 'It has expired or was already used. Ask for a new one in the app.',
+    invalidBody:
+      'It has expired or was already used. Ask for a new one in the app or, for an invitation, from your agency.',
     openApp: 'Open the app',
   },
 };

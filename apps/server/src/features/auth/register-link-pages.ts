@@ -6,7 +6,7 @@ import { validateInput } from '../../http/validate-input';
 import type { Services } from '../../services';
 import { EMAIL_CODE_MAILS } from './email-code-mails';
 import { renderResetPage, renderResultPage, renderVerificationPage } from './render-link-pages';
-import { resetPassword } from './reset-password';
+import { resetPassword, type PasswordCodePurpose } from './reset-password';
 import { verifyEmail } from './verify-email';
 
 interface PageRequest {
@@ -25,11 +25,16 @@ async function submitVerification(
 
 async function submitReset(
   services: Services,
+  purpose: PasswordCodePurpose,
   { locale, linkToken, form }: PageRequest,
 ): Promise<string> {
   const values = { password: form.get('password') ?? '', phone: form.get('phone') ?? '' };
   try {
-    await resetPassword(services, validateInput(resetPasswordSchema, { ...values, linkToken }));
+    await resetPassword(
+      services,
+      purpose,
+      validateInput(resetPasswordSchema, { ...values, linkToken }),
+    );
     return renderResultPage(locale, 'resetDone');
   } catch (error) {
     const fieldErrors = error instanceof HttpError ? (error.extensions.fieldErrors ?? []) : [];
@@ -70,9 +75,12 @@ export function registerLinkPages(httpServer: FastifyInstance, services: Service
     });
   }
 
-  const { verification, password_reset: passwordReset } = EMAIL_CODE_MAILS;
+  const { verification } = EMAIL_CODE_MAILS;
   registerPage('GET', verification.pagePath, ({ locale }) => renderVerificationPage(locale));
   registerPage('POST', verification.pagePath, (request) => submitVerification(services, request));
-  registerPage('GET', passwordReset.pagePath, ({ locale }) => renderResetPage(locale, {}));
-  registerPage('POST', passwordReset.pagePath, (request) => submitReset(services, request));
+  for (const purpose of ['password_reset', 'invitation'] as const) {
+    const { pagePath } = EMAIL_CODE_MAILS[purpose];
+    registerPage('GET', pagePath, ({ locale }) => renderResetPage(locale, {}));
+    registerPage('POST', pagePath, (request) => submitReset(services, purpose, request));
+  }
 }

@@ -17,6 +17,13 @@ export async function findActiveUserId(database: Database, email: string): Promi
 export function requestPasswordReset(services: Services, email: string): Promise<void> {
   return services.database.transaction().execute(async (transaction) => {
     const userId = await findActiveUserId(transaction, email);
-    if (userId) await sendEmailCode(services, transaction, userId, 'password_reset');
+    if (!userId) return;
+    const { passwordHash } = await transaction
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    // Only an invitation sets a first password, so an expired one cannot be bypassed.
+    if (passwordHash) await sendEmailCode(services, transaction, userId, 'password_reset');
   });
 }

@@ -3,7 +3,7 @@ import { apiRoutes } from '@relais/contracts';
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
 import { sendMailJob } from '../../mail/enqueue-mail';
-import { enforceRateLimits, limitFailedAttempts } from '../rate-limits/enforce-rate-limits';
+import { enforceRateLimits } from '../rate-limits/enforce-rate-limits';
 import { correctEmail } from './correct-email';
 import { createAdministratorCommand } from './create-administrator-command';
 import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
@@ -13,10 +13,13 @@ import { registerLinkPages } from './register-link-pages';
 import { requestPasswordReset } from './request-password-reset';
 import { resendVerificationEmail } from './resend-verification-email';
 import { resetPassword } from './reset-password';
+import { resetTotpCommand } from './reset-totp-command';
 import { signIn } from './sign-in';
 import { signOut } from './sign-out';
 import { signUp } from './sign-up';
+import { startTotpEnrolment } from './totp';
 import { updateLocale } from './update-locale';
+import { verifyCredentials } from './verify-credentials';
 import { verifyEmail } from './verify-email';
 
 export const authFeature: Feature = {
@@ -25,13 +28,15 @@ export const authFeature: Feature = {
       await enforceRateLimits(services, { signUpByIp: request.ip });
       return signUp(services, body);
     }),
-    implementRoute(apiRoutes.signIn, ({ services, body, request: { ip } }) => {
-      const keys = {
-        failedSignInByEmailAndIp: `${body.email} ${ip}`,
-        failedSignInByEmail: body.email,
-        failedSignInByIp: ip,
-      };
-      return limitFailedAttempts(services, keys, () => signIn(services, body));
+    implementRoute(apiRoutes.signIn, ({ services, body, request }) =>
+      signIn(services, body, request.ip),
+    ),
+    implementRoute(apiRoutes.startTotpEnrolment, async ({ services, body, request }) =>
+      startTotpEnrolment(services, await verifyCredentials(services, body, request.ip)),
+    ),
+    implementRoute(apiRoutes.acceptInvitation, async ({ services, body, request }) => {
+      await enforceRateLimits(services, { codeAttemptByIp: request.ip });
+      await resetPassword(services, 'invitation', body);
     }),
     implementRoute(apiRoutes.refreshTokens, ({ services, body }) =>
       refreshTokens(services, body.refreshToken),
@@ -59,10 +64,10 @@ export const authFeature: Feature = {
     }),
     implementRoute(apiRoutes.resetPassword, async ({ services, body, request }) => {
       await enforceRateLimits(services, { codeAttemptByIp: request.ip });
-      await resetPassword(services, body);
+      await resetPassword(services, 'password_reset', body);
     }),
   ],
   jobs: [sendMailJob, deleteExpiredCredentialsJob],
-  commands: [createAdministratorCommand],
+  commands: [createAdministratorCommand, resetTotpCommand],
   registerEndpoints: registerLinkPages,
 };

@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 import type { Timestamp } from '../../database/column-types';
 
-export type EmailCodePurpose = 'verification' | 'password_reset';
+export type EmailCodePurpose = 'verification' | 'password_reset' | 'invitation';
 
 export interface AuthTables {
   users: {
@@ -14,6 +14,7 @@ export interface AuthTables {
     email: string | null;
     emailVerifiedAt: Timestamp | null;
     passwordHash: string | null;
+    /** Both names are empty after a purge that retained no record. */
     firstName: string;
     lastName: string;
     phone: string | null;
@@ -27,6 +28,7 @@ export interface AuthTables {
     consentVersion: string | null;
     createdAt: Timestamp;
     lastActiveAt: Timestamp;
+    inactivityWarnedAt: Timestamp | null;
     deactivatedAt: Timestamp | null;
     deletionRequestedAt: Timestamp | null;
     purgedAt: Timestamp | null;
@@ -40,6 +42,12 @@ export interface AuthTables {
     deviceName: string | null;
     createdAt: Timestamp;
     lastUsedAt: Timestamp;
+  };
+  totpCredentials: {
+    userId: string;
+    encryptedSecret: Buffer;
+    /** The time step of the last accepted code; null until a first code confirms the secret. */
+    lastUsedStep: number | null;
   };
   emailCodes: {
     userId: string;

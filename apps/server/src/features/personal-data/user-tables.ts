@@ -45,5 +45,6 @@ export const USER_TABLE_RULES: Partial<Record<keyof Tables, UserTableRule>> = {
   auditEvents: PURGED_SEPARATELY,
 
   staffBranches: STAFF_ONLY,
+  totpCredentials: STAFF_ONLY,
   applicationEvents: STAFF_ONLY,
 };

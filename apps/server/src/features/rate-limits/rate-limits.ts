@@ -4,6 +4,7 @@ export const RATE_LIMITS = {
   failedSignInByEmail: { maxCount: 50, windowMinutes: 60 },
   failedSignInByIp: { maxCount: 300, windowMinutes: 15 },
   failedPasswordByUser: { maxCount: 10, windowMinutes: 15 },
+  failedTotpByUser: { maxCount: 8, windowMinutes: 60 },
   signUpByIp: { maxCount: 200, windowMinutes: 60 },
   codeRequestByAccount: { maxCount: 5, windowMinutes: 60 },
   codeRequestByIp: { maxCount: 200, windowMinutes: 60 },

@@ -1,1 +1,3 @@
 export * from './audit-actions';
+export * from './routes';
+export * from './schemas';

@@ -6,10 +6,12 @@ import { createEnumSchema } from '../../validation/fields';
 import {
   authResultSchema,
   correctEmailSchema,
+  credentialsSchema,
   requestPasswordResetSchema,
   resetPasswordSchema,
   signInSchema,
   signUpSchema,
+  totpEnrolmentSchema,
   userSchema,
   verifyEmailSchema,
 } from './schemas';
@@ -22,6 +24,10 @@ export type AuthErrorCode =
   | 'link_invalid'
   | 'phone_mismatch'
   | 'phone_required'
+  | 'totp_already_enrolled'
+  | 'totp_enrolment_required'
+  | 'totp_invalid'
+  | 'totp_required'
   | 'wrong_password';
 
 export const authRoutes = {
@@ -43,6 +49,23 @@ export const authRoutes = {
     topics: [],
     body: signInSchema,
     response: authResultSchema,
+  }),
+  startTotpEnrolment: defineRoute({
+    method: 'POST',
+    path: '/v1/auth/totp-enrolment',
+    summary: "Create a staff member's TOTP secret; a sign-in with its code confirms it",
+    allowedRoles: ['anonymous'],
+    topics: [],
+    body: credentialsSchema,
+    response: totpEnrolmentSchema,
+  }),
+  acceptInvitation: defineRoute({
+    method: 'POST',
+    path: '/v1/auth/accept-invitation',
+    summary: "Set an invited staff member's first password",
+    allowedRoles: ['anonymous'],
+    topics: [],
+    body: resetPasswordSchema,
   }),
   refreshTokens: defineRoute({
     method: 'POST',
@@ -66,6 +89,7 @@ export const authRoutes = {
     path: '/v1/me',
     summary: 'Get the signed-in user',
     allowedRoles: ROLES,
+    allowsPendingDeletion: true,
     topics: ['account', 'branches'],
     response: userSchema,
   }),

@@ -44,6 +44,8 @@ export const userSchema = personSummarySchema.shape({
   /** The branches where a staff member works; empty for other roles. */
   staffBranches: array(object({ id: string().required(), name: string().required() })).required(),
   createdAt: string().required(),
+  deletionRequestedAt: string().nullable().defined(),
+  deletionDueDate: string().nullable().defined(),
 });
 export type User = InferType<typeof userSchema>;
 
@@ -55,13 +57,6 @@ export const authResultSchema = object({
 export type AuthResult = InferType<typeof authResultSchema>;
 
 const deviceNameSchema = createTextSchema(200);
-
-export const signInSchema = object({
-  email: emailSchema.required(),
-  password: passwordSchema.required(),
-  deviceName: deviceNameSchema,
-});
-export type SignInRequest = InferType<typeof signInSchema>;
 
 export const signUpSchema = object({
   firstName: personNameSchema.required(),
@@ -83,6 +78,29 @@ export const EMAIL_CODE_LENGTH = 6;
 export const oneTimeCodeSchema = string()
   .transform((value: unknown) => (typeof value === 'string' ? value.replace(/\s/g, '') : value))
   .matches(/^\d{6}$/, 'invalid_code_format');
+
+export const credentialsSchema = object({
+  email: emailSchema.required(),
+  password: passwordSchema.required(),
+});
+export type Credentials = InferType<typeof credentialsSchema>;
+
+export const signInSchema = credentialsSchema.shape({
+  /** Required after the error `totp_required` or `totp_enrolment_required`. */
+  totpCode: oneTimeCodeSchema,
+  deviceName: deviceNameSchema,
+});
+export type SignInRequest = InferType<typeof signInSchema>;
+
+export const totpFormSchema = object({ totpCode: oneTimeCodeSchema.required() });
+
+export const totpEnrolmentSchema = object({
+  /** Base32. */
+  secret: string().required(),
+  /** The `otpauth://` URI that authenticator apps read. */
+  uri: string().required(),
+});
+export type TotpEnrolment = InferType<typeof totpEnrolmentSchema>;
 
 export const verifyEmailSchema = object({ code: oneTimeCodeSchema.required() });
 

@@ -32,13 +32,39 @@ export const openingPeriodSchema = object({
 });
 export type OpeningPeriod = InferType<typeof openingPeriodSchema>;
 
+/** Returns -1 without an overlap. yup runs an array's tests before it refuses a null item. */
+function findOverlapIndex(periods: (OpeningPeriod | null)[]): number {
+  return periods.findIndex(
+    (period, index) =>
+      period &&
+      periods
+        .slice(0, index)
+        .some(
+          (other) =>
+            other &&
+            other.isoWeekday === period.isoWeekday &&
+            other.startTime < period.endTime &&
+            period.startTime < other.endTime,
+        ),
+  );
+}
+
 export const branchFieldsSchema = object({
   name: createTextSchema(80).required(),
   address: createTextSchema(200).required(),
   communeCode: communeCodeSchema.required(),
   phone: phoneSchema.required(),
   timeZone: createEnumSchema(BRANCH_TIME_ZONES).required(),
-  openingHours: array(openingPeriodSchema).max(21).required(),
+  openingHours: array(openingPeriodSchema)
+    .max(21)
+    .required()
+    .test('overlap', (periods, { path, createError }) => {
+      const index = findOverlapIndex(periods);
+      return (
+        index < 0 ||
+        createError({ path: `${path}[${index}].startTime`, message: 'opening_periods_overlap' })
+      );
+    }),
 });
 export type BranchFields = InferType<typeof branchFieldsSchema>;
 

@@ -1,0 +1,3 @@
+export * from './deletion-rules';
+export * from './routes';
+export * from './schemas';

@@ -17,6 +17,8 @@ import {
 import { purgeInactiveCandidatesJob } from './purge-inactive-candidates';
 import { purgeDueUsersJob } from './purge-requested-users';
 
+const TWO_YEARS = { days: 731 };
+
 function runJobAfter(job, duration) {
   testServer.clock.advanceTime(duration);
   return job.runJob(testServer);
@@ -126,7 +128,7 @@ describe('inactivity', () => {
   it('warns a candidate once after two years', async () => {
     const { email } = await createCandidate();
 
-    await runJobAfter(purgeInactiveCandidatesJob, { years: 2, days: 1 });
+    await runJobAfter(purgeInactiveCandidatesJob, TWO_YEARS);
     await runJobAfter(purgeInactiveCandidatesJob, { days: 29 });
 
     expect(await getSentMails(email)).toMatchObject([
@@ -137,7 +139,7 @@ describe('inactivity', () => {
   it('purges a candidate, but no temp worker, 30 days after the warning', async () => {
     const users = [await createCandidate(), await createTempWorker()];
 
-    await runJobAfter(purgeInactiveCandidatesJob, { years: 2, days: 1 });
+    await runJobAfter(purgeInactiveCandidatesJob, TWO_YEARS);
     await runJobAfter(purgeInactiveCandidatesJob, { days: 30 });
 
     expect(await Promise.all(users.map(isPurged))).toEqual([true, false]);
@@ -145,10 +147,10 @@ describe('inactivity', () => {
 
   it('needs a new warning after a sign-in', async () => {
     const user = await createCandidate();
-    await runJobAfter(purgeInactiveCandidatesJob, { years: 2, days: 1 });
+    await runJobAfter(purgeInactiveCandidatesJob, TWO_YEARS);
 
     await signInUser(user);
-    await runJobAfter(purgeInactiveCandidatesJob, { years: 2, days: 1 });
+    await runJobAfter(purgeInactiveCandidatesJob, TWO_YEARS);
 
     expect(await isPurged(user)).toBe(false);
   });

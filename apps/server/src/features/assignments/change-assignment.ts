@@ -58,12 +58,12 @@ export async function updateAssignment(
   await saveChange(context, assignment, 'updated', buildDetailColumns(details));
 }
 
-export async function extendAssignment(
+/** Throws unless the assignment can be extended to `endDate`, documents aside. */
+export async function lockExtendableAssignment(
   context: DecisionContext,
   assignmentId: string,
-  request: ExtendAssignmentRequest,
-): Promise<void> {
-  const { endDate } = request;
+  endDate: string,
+): Promise<LockedAssignment> {
   const assignment = await lockManagedAssignment(context, assignmentId);
   assertNoDeletion(assignment.worker);
   if (endDate <= assignment.endDate) {
@@ -73,6 +73,16 @@ export async function extendAssignment(
     );
   }
   assertValidPeriod({ startDate: assignment.startDate, endDate });
+  return assignment;
+}
+
+export async function extendAssignment(
+  context: DecisionContext,
+  assignmentId: string,
+  request: ExtendAssignmentRequest,
+): Promise<void> {
+  const { endDate } = request;
+  const assignment = await lockExtendableAssignment(context, assignmentId, endDate);
   await assertDocumentWarningConfirmed(context.transaction, assignment.userId, request);
   await saveChange(context, assignment, 'extended', { endDate });
 }

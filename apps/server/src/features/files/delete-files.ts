@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Transaction } from '../../database/create-database';
 import { enqueueJob, type Job } from '../../jobs/job';
 
-const UNREFERENCED_RETENTION_DAYS = 7;
+export const UNREFERENCED_RETENTION_DAYS = 7;
 const BATCH_SIZE = 500;
 
 export const deleteStoredContentJob: Job<{ storageKeys: string[] }> = {

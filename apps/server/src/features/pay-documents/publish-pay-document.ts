@@ -11,17 +11,21 @@ import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
-import { getManagedUser } from '../auth/staff-access';
+import { getManagedUser, type ManagedUser } from '../auth/staff-access';
 import { addFileReferences, getUploadedFiles } from '../files/file-references';
 import { notifyUser } from '../notifications/notify-user';
 import { selectPayDocuments } from './list-pay-documents';
 import { createPublishedNotification } from './pay-document-notifications';
 
 /** The named assignment if it is the worker's, or else their only assignment in the period. */
-async function resolveAssignmentId(
+export async function findAssignmentId(
   transaction: Transaction,
-  { userId, assignmentId, period }: PublishPayDocumentRequest,
-): Promise<string> {
+  {
+    userId,
+    assignmentId,
+    period,
+  }: Pick<PublishPayDocumentRequest, 'userId' | 'assignmentId' | 'period'>,
+): Promise<string | undefined> {
   const [assignment, ...otherAssignments] = await transaction
     .selectFrom('assignments')
     .select('id')
@@ -37,13 +41,35 @@ async function resolveAssignmentId(
           ),
     )
     .execute();
-  if (!assignment || otherAssignments.length > 0) {
+  return otherAssignments.length === 0 ? assignment?.id : undefined;
+}
+
+async function resolveAssignmentId(
+  transaction: Transaction,
+  request: PublishPayDocumentRequest,
+): Promise<string> {
+  const assignmentId = await findAssignmentId(transaction, request);
+  if (!assignmentId) {
     throw new InvalidFieldError(
       { path: 'assignmentId', code: 'required' },
-      `assignmentId must name an assignment of user ${userId}`,
+      `assignmentId must name an assignment of user ${request.userId}`,
     );
   }
-  return assignment.id;
+  return assignmentId;
+}
+
+export async function getManagedTempWorker(
+  transaction: Transaction,
+  staff: AuthenticatedUser,
+  userId: string,
+): Promise<ManagedUser> {
+  const user = await getManagedUser(transaction, staff, userId);
+  if (user.role !== 'temp')
+    throw new InvalidFieldError(
+      { path: 'userId', code: 'not_temp_worker' },
+      `User ${userId} has role ${user.role}; expected temp`,
+    );
+  return user;
 }
 
 /** Publishes a file that the caller has checked. A purged worker's last pay slip is still recorded. */
@@ -54,12 +80,7 @@ export async function insertPayDocument(
   publishedAt: Date,
 ): Promise<void> {
   const { id, userId, kind, period, fileId } = request;
-  const { role, branchId, purgedAt } = await getManagedUser(transaction, staff, userId);
-  if (role !== 'temp')
-    throw new InvalidFieldError(
-      { path: 'userId', code: 'not_temp_worker' },
-      `User ${userId} has role ${role}; expected temp`,
-    );
+  const { branchId, purgedAt } = await getManagedTempWorker(transaction, staff, userId);
   const assignmentId =
     kind === 'certificate' || request.assignmentId
       ? await resolveAssignmentId(transaction, request)

@@ -2,6 +2,7 @@ import { formatDate, type Locale, type Localized } from '@relais/contracts';
 
 import { recordDecision, type DecisionContext } from '../assignments/worker-records';
 import type { ManagedUser } from '../auth/staff-access';
+import type { NotificationContent } from '../notifications/notify-user';
 import type { TimeEntryRow } from './tables';
 
 const NOTIFICATION_TITLES = {
@@ -11,13 +12,12 @@ const NOTIFICATION_TITLES = {
   rejected: { fr: 'Heures refusées', en: 'Hours rejected' },
 } satisfies Record<string, Localized<string>>;
 
-/** Writes one audit event an entry, and one notification for them all. */
-export function recordTimeEntryDecision(
-  context: DecisionContext,
-  worker: ManagedUser,
-  timeEntries: Pick<TimeEntryRow, 'id' | 'workDate'>[],
-  decision: keyof typeof NOTIFICATION_TITLES,
-): Promise<void> {
+type TimeEntryDecision = keyof typeof NOTIFICATION_TITLES;
+
+export function createTimeEntryNotification(
+  timeEntries: Pick<TimeEntryRow, 'workDate'>[],
+  decision: TimeEntryDecision,
+): NotificationContent {
   const workDates = timeEntries.map(({ workDate }) => workDate);
   const firstDate = workDates.reduce((first, date) => (date < first ? date : first));
   const lastDate = workDates.reduce((last, date) => (date > last ? date : last));
@@ -27,15 +27,25 @@ export function recordTimeEntryDecision(
       .map((date) => formatDate(locale, date, 'dayMonthLong'))
       .join(' – '),
   });
+  return {
+    type: `time_entry_${decision}`,
+    category: 'assignments',
+    path: `/hours?date=${lastDate}`,
+    texts: { fr: createText('fr'), en: createText('en') },
+  };
+}
+
+/** Writes one audit event an entry, and one notification for them all. */
+export function recordTimeEntryDecision(
+  context: DecisionContext,
+  worker: ManagedUser,
+  timeEntries: Pick<TimeEntryRow, 'id' | 'workDate'>[],
+  decision: TimeEntryDecision,
+): Promise<void> {
   return recordDecision(context, worker, {
     action: `time_entry.${decision}`,
     resourceIds: timeEntries.map(({ id }) => id),
     topics: ['time_entries'],
-    notification: {
-      type: `time_entry_${decision}`,
-      category: 'assignments',
-      path: `/hours?date=${lastDate}`,
-      texts: { fr: createText('fr'), en: createText('en') },
-    },
+    notification: createTimeEntryNotification(timeEntries, decision),
   });
 }

@@ -17,6 +17,8 @@ import type { NewTimeEntryRow, TimeEntryRow } from './tables';
 export type ResolvedShift = Shift &
   Pick<TimeEntryRow, 'workDate' | 'weekStart' | 'startsAt' | 'endsAt' | 'workedMinutes'>;
 
+export type ShiftViolationCode = Exclude<TimeEntriesErrorCode, 'time_entry_already_decided'>;
+
 export interface ShiftContext {
   assignment: Pick<AssignmentRow, 'startDate' | 'endDate' | 'cancelledAt'>;
   /** The worker's other entries, of any assignment, from the day before to the day after. */
@@ -43,7 +45,7 @@ export function resolveShift(workDate: string, shift: Shift, timeZone: string): 
 export function findShiftViolation(
   { workDate, startsAt, endsAt, workedMinutes, breakMinutes }: ResolvedShift,
   { assignment, otherEntries, today }: ShiftContext,
-): { code: TimeEntriesErrorCode; message: string } | undefined {
+): { code: ShiftViolationCode; message: string } | undefined {
   if (workedMinutes <= 0)
     return {
       code: 'break_too_long',

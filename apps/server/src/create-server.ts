@@ -15,6 +15,8 @@ export async function createServer(services: Services): Promise<Server> {
   const httpServer = await createHttpServer(services, features);
   const url = await httpServer.listen({ host: services.config.host, port: services.config.port });
   const jobRunner = await startJobRunner(services, features);
+  // An instance whose runner has given up exits, so that its supervisor starts a working one.
+  jobRunner.promise.catch(exitWithError);
   services.logger.info(`Server ready at ${url}`);
   return {
     url,

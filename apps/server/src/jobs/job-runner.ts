@@ -4,10 +4,16 @@ import type { Feature } from '../feature';
 import type { Services } from '../services';
 import type { Job } from './job';
 import { createJobLogger } from './job-logger';
+import { releaseAbandonedJobs } from './release-abandoned-jobs';
 
 const JOB_CONCURRENCY = 4;
+const RELEASE_INTERVAL_MS = 30_000;
 // A scheduled run that was missed while no instance was up runs at the next start.
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
+
+function listJobs(features: Feature[]): Job<never>[] {
+  return features.flatMap((feature) => feature.jobs ?? []);
+}
 
 function createTask(services: Services, job: Job<never>): Task {
   return async (payload) => {
@@ -17,7 +23,7 @@ function createTask(services: Services, job: Job<never>): Task {
 }
 
 export function createRunnerOptions(services: Services, features: Feature[]): RunnerOptions {
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const jobs = listJobs(features);
   const tasks = jobs.map((job): [string, Task] => [job.name, createTask(services, job)]);
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule
@@ -35,6 +41,18 @@ export function createRunnerOptions(services: Services, features: Feature[]): Ru
   };
 }
 
-export function startJobRunner(services: Services, features: Feature[]): Promise<Runner> {
-  return run(createRunnerOptions(services, features));
+export async function startJobRunner(services: Services, features: Feature[]): Promise<Runner> {
+  const runner = await run({
+    ...createRunnerOptions(services, features),
+    // Only batched writes of a job's outcome are retried; an unbatched one that loses its
+    // connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  const releaseInterval = setInterval(() => {
+    releaseAbandonedJobs(services.database, listJobs(features)).catch((error: Error) =>
+      services.logger.warn(`releaseAbandonedJobs failed: ${error.message}`),
+    );
+  }, RELEASE_INTERVAL_MS);
+  runner.events.once('stop', () => clearInterval(releaseInterval));
+  return runner;
 }

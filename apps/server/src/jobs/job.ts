@@ -9,6 +9,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC. One instance runs each occurrence. */
   schedule?: string;
+  /** After running this long, the job counts as abandoned and runs again. Default: 15 minutes. */
+  leaseSeconds?: number;
   runJob: (services: Services, payload: Payload) => Promise<void>;
 }
 

@@ -16,6 +16,7 @@ interface SendMailPayload {
 
 export const sendMailJob: Job<SendMailPayload> = {
   name: 'send_mail',
+  leaseSeconds: 60,
   async runJob({ config, mailSender }, { encryptedMail }) {
     const mailJson = decryptBytes(config.encryptionKey, Buffer.from(encryptedMail, 'base64'));
     await mailSender.sendMail(JSON.parse(mailJson.toString()) as Mail);

@@ -13,6 +13,7 @@ interface SendPushPayload {
 
 export const sendPushJob: Job<SendPushPayload> = {
   name: 'send_push',
+  leaseSeconds: 60,
   async runJob({ database, clock, pushSender }, { userId, notificationId, authSessionId }) {
     // Read at each attempt: the authSession may have ended, or its token moved to another user.
     const row = await database

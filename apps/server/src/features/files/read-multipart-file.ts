@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { BYTES_PER_MEBIBYTE } from '@relais/contracts';
 import type { FastifyRequest } from 'fastify';
 
@@ -19,10 +21,20 @@ function rethrowMalformed(error: Error): never {
   );
 }
 
+async function readChunks(stream: AsyncIterable<Buffer>): Promise<Buffer[]> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of stream) {
+    chunks.push(chunk);
+    // A fast client otherwise has megabytes parsed in each turn of the event loop.
+    await yieldToEventLoop();
+  }
+  return chunks;
+}
+
 export async function readMultipartFile(
   request: FastifyRequest,
   maxSizeBytes: number,
-): Promise<{ fileName: string; content: Buffer }> {
+): Promise<{ fileName: string; chunks: Buffer[] }> {
   if (Number(request.headers['content-length']) > maxSizeBytes + MAX_MULTIPART_OVERHEAD_BYTES)
     throw createSizeError(maxSizeBytes);
 
@@ -35,7 +47,8 @@ export async function readMultipartFile(
       'The multipart body has no part named "file"',
     );
   }
-  const content = await part.toBuffer().catch(rethrowMalformed);
-  if (content.length > maxSizeBytes) throw createSizeError(maxSizeBytes);
-  return { fileName: part.filename || '', content };
+  const chunks = await readChunks(part.file).catch(rethrowMalformed);
+  const sizeBytes = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  if (sizeBytes > maxSizeBytes) throw createSizeError(maxSizeBytes);
+  return { fileName: part.filename || '', chunks };
 }

@@ -69,6 +69,11 @@ export function createPreviewServices(): AppServices {
     location,
     links,
     push,
+    biometrics: {
+      isAvailable: async () => true,
+      authenticateOwner: async () =>
+        window.confirm('On a phone, this asks for a face, a fingerprint or the passcode.'),
+    },
     DateTimePicker: PreviewDateTimePicker,
     PdfView: PreviewPdfView,
     WelcomeFooter: DemoAccountPicker,

@@ -37,6 +37,7 @@ export * from './illustrations/illustration';
 export * from './illustrations/logo';
 export * from './overlays/bottom-sheet';
 export * from './overlays/confirmation-sheet';
+export * from './overlays/coverable';
 export * from './overlays/option-sheet';
 export * from './overlays/sheet-panel';
 export * from './overlays/toast';

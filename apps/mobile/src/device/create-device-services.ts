@@ -7,6 +7,7 @@ import { findBestLanguageTag } from 'react-native-localize';
 
 import packageJson from '../../package.json';
 import type { AppServices } from '../services/app-services';
+import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { filePicker } from './file-picker';
@@ -49,6 +50,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     sharing,
     location,
     links,
+    biometrics,
     push: createPushService(),
     DateTimePicker: DeviceDateTimePicker,
     PdfView: DevicePdfView,

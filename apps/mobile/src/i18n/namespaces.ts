@@ -1,4 +1,5 @@
 import { administrationErrorMessages } from '../features/administration/error-translations';
+import { administrationTranslations } from '../features/administration/translations';
 import { advancesErrorMessages } from '../features/advances/error-translations';
 import { advancesStaffTranslations } from '../features/advances/staff/translations';
 import { advancesTranslations } from '../features/advances/translations';
@@ -10,7 +11,9 @@ import {
 import { assignmentsErrorMessages } from '../features/assignments/error-translations';
 import { assignmentsStaffTranslations } from '../features/assignments/staff/translations';
 import { assignmentsTranslations } from '../features/assignments/translations';
+import { auditTranslations } from '../features/audit/translations';
 import { totpErrorMessages } from '../features/auth/totp/error-translations';
+import { totpTranslations } from '../features/auth/totp/translations';
 import { authErrorMessages, authTranslations } from '../features/auth/translations';
 import { benefitsErrorMessages, benefitsTranslations } from '../features/benefits/translations';
 import { branchesErrorMessages, branchesTranslations } from '../features/branches/translations';
@@ -36,8 +39,11 @@ import {
 } from '../features/pay-documents/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { personalDataErrorMessages } from '../features/personal-data/error-translations';
+import { personalDataStaffTranslations } from '../features/personal-data/staff/translations';
+import { personalDataTranslations } from '../features/personal-data/translations';
 import { profileTranslations } from '../features/profile/translations';
 import { pushTranslations } from '../features/push/translations';
+import { privacyTranslations } from '../features/settings/privacy/translations';
 import { settingsTranslations } from '../features/settings/translations';
 import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
 import { timeEntriesStaffTranslations } from '../features/time-entries/staff/translations';
@@ -48,12 +54,15 @@ import { offlineTranslations } from '../offline/translations';
 import { commonErrorMessages, commonTranslations } from './translations';
 
 export const namespaces = {
+  administration: administrationTranslations,
   advancesStaff: advancesStaffTranslations,
   advances: advancesTranslations,
   applicationsStaff: applicationsStaffTranslations,
   applications: applicationsTranslations,
   assignmentsStaff: assignmentsStaffTranslations,
   assignments: assignmentsTranslations,
+  audit: auditTranslations,
+  totp: totpTranslations,
   auth: authTranslations,
   benefits: benefitsTranslations,
   branches: branchesTranslations,
@@ -74,8 +83,11 @@ export const namespaces = {
   offers: offersTranslations,
   payDocuments: payDocumentsTranslations,
   people: peopleTranslations,
+  personalDataStaff: personalDataStaffTranslations,
+  personalData: personalDataTranslations,
   profile: profileTranslations,
   push: pushTranslations,
+  privacy: privacyTranslations,
   settings: settingsTranslations,
   timeEntriesStaff: timeEntriesStaffTranslations,
   timeEntries: timeEntriesTranslations,

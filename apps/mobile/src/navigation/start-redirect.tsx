@@ -7,6 +7,7 @@ import { useAuthSession } from '../runtime/use-services';
 export function StartRedirect(): null {
   const startPath = useAuthSession(({ status, user }) => {
     if (status !== 'signed_in') return '/welcome';
+    if (user?.deletionRequestedAt) return '/deletion-pending';
     return user?.role === 'staff' ? '/staff' : '/';
   });
   useEffect(() => router.dismissTo(startPath), [startPath]);

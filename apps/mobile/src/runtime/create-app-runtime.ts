@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createQueryClient } from '../api/query-client';
 import { createI18n } from '../i18n/create-i18n';
 import type { AppServices } from '../services/app-services';
+import { createAppLock, type AppLock } from './app-lock';
 import { AuthSession } from './auth-session';
 import { sendPendingRevocations } from './pending-revocations';
 import { loadPreferences, type Preferences } from './preferences';
@@ -18,6 +19,7 @@ export interface Toast {
 /** The handed-in services, and the long-lived state built on them. */
 export interface AppRuntime extends AppServices {
   authSession: AuthSession;
+  appLock: AppLock;
   preferences: StoreApi<Preferences>;
   toasts: StoreApi<{ toast: Toast | null }>;
   queryClient: QueryClient;
@@ -48,7 +50,9 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
     if (i18n.language !== getLocale()) void i18n.changeLanguage(getLocale());
   }
 
+  const appLock = createAppLock(services.clock, authSession, preferences);
   const subscriptions = [
+    appLock.stopListening,
     preferences.subscribe(updateLanguage),
     focusManager.subscribe(updateLanguage),
     onlineManager.subscribe(() => void sendPendingRevocations(services)),
@@ -58,6 +62,7 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
   return {
     ...services,
     authSession,
+    appLock,
     preferences,
     toasts: createStore<{ toast: Toast | null }>(() => ({ toast: null })),
     queryClient,

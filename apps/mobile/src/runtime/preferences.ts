@@ -12,6 +12,8 @@ export interface Preferences {
   locale: Locale | null;
   appearance: (typeof APPEARANCES)[number];
   hasRequestedPushPermission: boolean;
+  /** The user who turned the biometric lock on. */
+  appLockUserId: string | null;
   /** The last answer of `/v1/config`. */
   appConfig: AppConfig | null;
 }
@@ -20,6 +22,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   locale: null,
   appearance: 'system',
   hasRequestedPushPermission: false,
+  appLockUserId: null,
   appConfig: null,
 };
 

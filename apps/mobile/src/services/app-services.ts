@@ -29,6 +29,13 @@ export interface LocationService {
   requestPosition(): Promise<Position | null>;
 }
 
+export interface Biometrics {
+  /** False on a phone without a screen lock. */
+  isAvailable(): Promise<boolean>;
+  /** Asks for a face or a fingerprint, or else the phone's passcode. False when it is cancelled. */
+  authenticateOwner(options: { promptMessage: string; cancelLabel: string }): Promise<boolean>;
+}
+
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
 export interface Links {
@@ -72,6 +79,7 @@ export interface AppServices {
   sharing: Sharing;
   location: LocationService;
   links: Links;
+  biometrics: Biometrics;
   push: PushService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -86,6 +86,10 @@ export function createFakeDevice(overrides = {}) {
       shareText: jest.fn(async () => undefined),
     },
     location: createFakeLocation(),
+    biometrics: {
+      isAvailable: jest.fn(async () => true),
+      authenticateOwner: jest.fn(async () => true),
+    },
     push: createFakePush(),
     links: {
       openUrl: jest.fn(async () => undefined),

@@ -12,6 +12,7 @@ import { Column, Row } from '../primitives/box';
 import { Text } from '../primitives/text';
 import { DURATIONS_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { Coverable } from './coverable';
 
 const MAX_SHEET_WIDTH = 560;
 const SLIDE_IN = {
@@ -44,54 +45,56 @@ export function SheetPanel({
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, { paddingTop: insets.top + 12, backgroundColor: colors.scrim }]}
-    >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
-      <Animated.View
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          isFullHeight && styles.fullHeight,
-          { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, 12) },
-          !isMotionReduced && SLIDE_IN,
-        ]}
+    <Coverable>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + 12, backgroundColor: colors.scrim }]}
       >
-        <GestureDetector gesture={swipeDown}>
-          <View collapsable={false} style={styles.header}>
-            <Column fill="border" radius="full" style={styles.handle} />
-            {!!title && (
-              <Row gap={12}>
-                <Text role="heading" variant="titleMedium" isFlexible>
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t('close')} onPress={onClose} />
-              </Row>
-            )}
-          </View>
-        </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isFullHeight && styles.fullHeight,
+            { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, 12) },
+            !isMotionReduced && SLIDE_IN,
+          ]}
         >
-          {children}
-        </ScrollView>
-        {footer && (
-          <Column gap={8} style={styles.footer}>
-            {footer}
-          </Column>
-        )}
-      </Animated.View>
-    </KeyboardAvoidingView>
+          <GestureDetector gesture={swipeDown}>
+            <View collapsable={false} style={styles.header}>
+              <Column fill="border" radius="full" style={styles.handle} />
+              {!!title && (
+                <Row gap={12}>
+                  <Text role="heading" variant="titleMedium" isFlexible>
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label={t('close')} onPress={onClose} />
+                </Row>
+              )}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap={8} style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Coverable>
   );
 }
 

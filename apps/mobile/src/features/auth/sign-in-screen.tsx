@@ -1,7 +1,12 @@
-import { isRetryableError, signInSchema } from '@relais/contracts';
+import {
+  credentialsSchema,
+  hasErrorCode,
+  isRetryableError,
+  type Credentials,
+} from '@relais/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,15 +21,32 @@ import {
   TextLink,
   useSchemaForm,
 } from '../../design-system';
+import { useApiClient } from '../../runtime/use-services';
+import { TotpScreen, type TotpChallenge } from './totp/totp-screen';
 import { useSignIn } from './use-sign-in';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { email } = useLocalSearchParams<{ email?: string }>();
+  const apiClient = useApiClient();
+  const signIn = useSignIn();
+  const [challenge, setChallenge] = useState<TotpChallenge>();
+
+  async function submitCredentials(credentials: Credentials): Promise<void> {
+    try {
+      await signIn(credentials);
+    } catch (error) {
+      if (hasErrorCode(error, 'totp_required')) return setChallenge({ credentials });
+      if (!hasErrorCode(error, 'totp_enrolment_required')) throw error;
+      const enrolment = await apiClient.startTotpEnrolment({ body: credentials });
+      setChallenge({ credentials, enrolment });
+    }
+  }
+
   const form = useSchemaForm({
-    schema: signInSchema,
+    schema: credentialsSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: useSignIn(),
+    onSubmit: submitCredentials,
   });
   const { setValue } = form;
   const submitButtonProps = isRetryableError(form.submitError)
@@ -35,6 +57,8 @@ export function SignInScreen(): ReactElement {
   useEffect(() => {
     if (email) setValue('email', email);
   }, [email, setValue]);
+
+  if (challenge) return <TotpScreen challenge={challenge} onBack={() => setChallenge(undefined)} />;
 
   const footer = (
     <>
@@ -65,7 +89,7 @@ export function SignInScreen(): ReactElement {
           label={t('fields.password')}
           isLast
         />
-        <Row>
+        <Row justify="space-between" isWrapping style={{ columnGap: 16 }}>
           <TextLink
             label={t('forgotPassword.title')}
             onPress={() =>
@@ -74,6 +98,10 @@ export function SignInScreen(): ReactElement {
                 params: { email: form.getValues('email') },
               })
             }
+          />
+          <TextLink
+            label={t('invitation.link')}
+            onPress={() => router.push('/accept-invitation')}
           />
         </Row>
       </ScreenScrollView>

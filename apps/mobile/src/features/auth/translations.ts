@@ -22,6 +22,13 @@ export const authTranslations = defineTranslations({
       expiredTitle: 'Votre session a pris fin',
       expiredMessage: 'Reconnectez-vous : vos envois en attente sont conservés.',
     },
+    invitation: {
+      link: 'J’ai reçu une invitation',
+      title: 'Rejoignez votre équipe',
+      subtitle: 'Saisissez le code de votre e-mail d’invitation, puis choisissez un mot de passe.',
+      submit: 'Activer mon accès',
+      done: 'Votre accès est activé. Connectez-vous.',
+    },
     signIn: {
       title: 'Ravis de vous revoir',
       subtitle: 'Retrouvez vos offres et vos missions.',
@@ -81,6 +88,13 @@ export const authTranslations = defineTranslations({
       signUp: 'Create my account',
       expiredTitle: 'Your session has ended',
       expiredMessage: 'Sign in again: your unsent items are kept.',
+    },
+    invitation: {
+      link: 'I have an invitation',
+      title: 'Join your team',
+      subtitle: 'Enter the code from your invitation email, then choose a password.',
+      submit: 'Activate my access',
+      done: 'Your access is ready. Sign in.',
     },
     signIn: {
       title: 'Welcome back',

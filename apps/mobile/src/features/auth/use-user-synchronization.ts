@@ -10,7 +10,7 @@ export function useUserSynchronization(): void {
   const { authSession } = useServices();
   const { locale } = useFormats();
   const isOnline = useIsOnline();
-  const storedLocale = useCurrentUser().locale;
+  const { locale: storedLocale, deletionRequestedAt } = useCurrentUser();
   const { data: fetchedUser } = useApiQuery('getMe', undefined, { isTransient: true });
   const { mutate: updateLocale } = useApiMutation('updateLocale');
 
@@ -19,6 +19,7 @@ export function useUserSynchronization(): void {
   }, [authSession, fetchedUser]);
 
   useEffect(() => {
-    if (isOnline && storedLocale !== locale) updateLocale({ body: { locale } });
-  }, [isOnline, locale, storedLocale, updateLocale]);
+    if (isOnline && !deletionRequestedAt && storedLocale !== locale)
+      updateLocale({ body: { locale } });
+  }, [isOnline, deletionRequestedAt, locale, storedLocale, updateLocale]);
 }

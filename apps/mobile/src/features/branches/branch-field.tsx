@@ -4,20 +4,22 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../api';
-import { FormSelectField, PickerField, type FormFieldProps } from '../../design-system';
+import {
+  PickerField,
+  SelectField,
+  useFormField,
+  type FormFieldProps,
+  type SelectFieldProps,
+} from '../../design-system';
 import { useIsOnline } from '../../offline/use-is-online';
 
-interface BranchFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
-  label: string;
+interface BranchSelectProps extends Omit<SelectFieldProps<string>, 'options'> {
   /** Once it is complete, the nearest branch is listed first. */
   postcode?: string;
 }
 
 /** Chooses among all the agency's branches. */
-export function BranchField<Values extends FieldValues>({
-  postcode,
-  ...fieldProps
-}: BranchFieldProps<Values>): ReactElement {
+export function BranchSelect({ postcode, ...fieldProps }: BranchSelectProps): ReactElement {
   const { t } = useTranslation(['branches', 'common']);
   const isOnline = useIsOnline();
   const query = { postcode: postcodeSchema.isValidSync(postcode) ? postcode : undefined };
@@ -46,5 +48,21 @@ export function BranchField<Values extends FieldValues>({
     label: name,
     description: `${address}, ${city}`,
   }));
-  return <FormSelectField {...fieldProps} options={options} />;
+  return <SelectField {...fieldProps} options={options} />;
+}
+
+export function BranchField<Values extends FieldValues>({
+  form,
+  name,
+  ...selectProps
+}: FormFieldProps<Values> & Pick<BranchSelectProps, 'label' | 'postcode'>): ReactElement {
+  const { value, onChange, errorMessage } = useFormField(form, name);
+  return (
+    <BranchSelect
+      {...selectProps}
+      value={value}
+      onChange={onChange as (branchId: string) => void}
+      errorMessage={errorMessage}
+    />
+  );
 }

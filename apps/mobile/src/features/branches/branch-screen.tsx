@@ -1,10 +1,4 @@
-import {
-  addCalendarDays,
-  capitalizeText,
-  formatPhoneNumber,
-  getWeekStart,
-  type Branch,
-} from '@relais/contracts';
+import { formatPhoneNumber, type Branch } from '@relais/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -13,8 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../api';
 import {
-  Card,
-  DetailRow,
   HeroCard,
   IconTile,
   ListCard,
@@ -25,39 +17,9 @@ import {
   Section,
   useToasts,
 } from '../../design-system';
-import { useFormats } from '../../i18n/use-formats';
 import { useServices } from '../../runtime/use-services';
-import { formatOpeningTime, useOpeningStatus } from './use-opening-status';
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-function OpeningHoursCard({ openingHours }: Pick<Branch, 'openingHours'>): ReactElement {
-  const { t } = useTranslation('branches');
-  const { locale, today, formatDate } = useFormats();
-  return (
-    <Card>
-      {ISO_WEEKDAYS.map((isoWeekday) => {
-        const weekdayName = formatDate(
-          addCalendarDays(getWeekStart(today), isoWeekday - 1),
-          'weekdayLong',
-        );
-        const periods = openingHours
-          .filter((period) => period.isoWeekday === isoWeekday)
-          .map(
-            ({ startTime, endTime }) =>
-              `${formatOpeningTime(locale, startTime)} – ${formatOpeningTime(locale, endTime)}`,
-          );
-        return (
-          <DetailRow
-            key={isoWeekday}
-            label={capitalizeText(weekdayName)}
-            value={periods.join(', ') || t('closed')}
-          />
-        );
-      })}
-    </Card>
-  );
-}
+import { OpeningHoursCard } from './opening-hours-card';
+import { useOpeningStatus } from './use-opening-status';
 
 function BranchDetails({ branch }: { branch: Branch }): ReactElement {
   const { t } = useTranslation('branches');

@@ -6,6 +6,11 @@ async function createPendingRequest({ owner }) {
   return { params: { id: owner.id } };
 }
 
+/** The deletion request has revoked the owner's authSession. */
+function allowStaffAfterRequest(status) {
+  return { ...allowBranchStaff(status), owner: 401 };
+}
+
 export const accessCases = {
   exportPersonalData: { expected: allowWorkers(200) },
   requestDeletion: {
@@ -14,10 +19,10 @@ export const accessCases = {
   },
   cancelDeletion: { expected: allowWorkers(204) },
   listDeletionRequests: { expected: allowAllStaff(200) },
-  getDeletionRequest: { expected: allowBranchStaff(200), createInput: createPendingRequest },
-  purgeUser: { expected: allowBranchStaff(204), createInput: createPendingRequest },
+  getDeletionRequest: { expected: allowStaffAfterRequest(200), createInput: createPendingRequest },
+  purgeUser: { expected: allowStaffAfterRequest(204), createInput: createPendingRequest },
   exportRetainedRecords: {
-    expected: allowBranchStaff(200),
+    expected: allowStaffAfterRequest(200),
     async createInput({ owner, staff }) {
       await requestAndPurge(staff, owner);
       return { params: { id: owner.id } };

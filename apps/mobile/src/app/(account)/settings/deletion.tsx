@@ -1,0 +1,1 @@
+export { RequestDeletionScreen as default } from '../../../features/personal-data/request-deletion-screen';

@@ -1,0 +1,1 @@
+export { DeletionPendingScreen as default } from '../features/personal-data/deletion-pending-screen';

@@ -1,0 +1,1 @@
+export { ManagedBranchScreen as default } from '../../../../../features/administration/branches/managed-branch-screen';

@@ -1,0 +1,1 @@
+export { NewBranchScreen as default } from '../../../../features/administration/branches/branch-editor-screens';

@@ -1,0 +1,1 @@
+export { EditStaffScreen as default } from '../../../../../features/administration/staff-members/staff-editor-screens';

@@ -1,0 +1,1 @@
+export { WorkerAccountScreen as default } from '../../../../features/administration/worker-account-screen';

@@ -1,0 +1,1 @@
+export { DeletionRequestScreen as default } from '../../../features/personal-data/staff/deletion-request-screen';

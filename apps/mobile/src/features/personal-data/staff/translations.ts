@@ -1,0 +1,76 @@
+import { defineTranslations } from '../../../i18n/define-translations';
+
+export const personalDataStaffTranslations = defineTranslations({
+  fr: {
+    stages: { pending: 'À traiter', purged: 'Archives' },
+    empty: {
+      pending: {
+        title: 'Aucune demande en attente',
+        message: 'Les demandes de suppression s’afficheront ici avec leur échéance.',
+      },
+      purged: {
+        title: 'Aucune archive',
+        message: 'Les documents de paie des comptes supprimés resteront disponibles ici.',
+      },
+    },
+    dueOn: 'Échéance le {{date}}',
+    purgedOn: 'Données effacées le {{date}}',
+    remainingDays: 'J-{{dayCount}}',
+    requestedOn: 'Demande du {{date}}',
+    automaticPurge: 'Sans action de votre part, les données seront effacées ce jour-là.',
+    unsettled: 'Reste à régler',
+    settled: 'Aucune heure ni aucun acompte en attente.',
+    submittedHours: 'Heures à valider',
+    requestedAdvances: 'Acomptes à décider',
+    requestedAdvancesHint: 'Supprimés par l’effacement',
+    approvedAdvances: 'Acomptes à verser',
+    scope: 'Portée de l’effacement',
+    erased: 'Effacé',
+    erasedItems: 'Coordonnées, profil, CV, pièces, candidatures, messages et évaluations',
+    retained: 'Conservé pour la paie',
+    retainedItems:
+      'S’il y a eu une mission : nom, matricule, missions, heures, acomptes et documents de paie ({{payDocumentCount}})',
+    openPerson: 'Voir la fiche',
+    purge: 'Effacer maintenant',
+    purgeTitle: 'Effacer les données de {{name}} ?',
+    purgeMessage: 'C’est définitif : cette personne ne pourra plus annuler sa demande.',
+    purgeConfirm: 'Effacer définitivement',
+    export: 'Exporter les archives',
+  },
+  en: {
+    stages: { pending: 'To process', purged: 'Archive' },
+    empty: {
+      pending: {
+        title: 'No pending requests',
+        message: 'Deletion requests will appear here with their deadline.',
+      },
+      purged: {
+        title: 'Nothing archived',
+        message: 'The pay documents of deleted accounts will stay available here.',
+      },
+    },
+    dueOn: 'Due on {{date}}',
+    purgedOn: 'Data erased on {{date}}',
+    remainingDays: '{{dayCount}} d left',
+    requestedOn: 'Requested on {{date}}',
+    automaticPurge: 'If you do nothing, the data will be erased on that day.',
+    unsettled: 'Still to settle',
+    settled: 'No hours or advances are waiting.',
+    submittedHours: 'Hours to approve',
+    requestedAdvances: 'Advances to decide',
+    requestedAdvancesHint: 'Deleted by the erasure',
+    approvedAdvances: 'Advances to pay',
+    scope: 'What the erasure covers',
+    erased: 'Erased',
+    erasedItems: 'Contact details, profile, CV, documents, applications, messages and evaluations',
+    retained: 'Kept for payroll',
+    retainedItems:
+      'If there was an assignment: name, payroll number, assignments, hours, advances and pay documents ({{payDocumentCount}})',
+    openPerson: 'View the person',
+    purge: 'Erase now',
+    purgeTitle: 'Erase the data of {{name}}?',
+    purgeMessage: 'This is final: this person will no longer be able to cancel their request.',
+    purgeConfirm: 'Erase permanently',
+    export: 'Export the archive',
+  },
+});

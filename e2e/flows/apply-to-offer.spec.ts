@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createCvPdf } from '../../dev/server/src/demo/create-cv-pdf';
+import { createPdf } from '../../apps/server/test/fixtures/files';
 import {
   getControl,
   openApp,
@@ -27,12 +27,7 @@ test('a new candidate applies to an offer and sees the answer of the branch', as
   });
 
   await test.step('the candidate adds a CV and applies', async () => {
-    const buffer = await createCvPdf({
-      ...CANDIDATE,
-      headline: 'Cariste',
-      sidebarSections: [],
-      mainSections: [],
-    });
+    const buffer = await createPdf();
     await pressButton(page, 'Postuler');
     await pickFiles(page, 'Importer mon CV', [
       { name: 'CV_Nora.pdf', mimeType: 'application/pdf', buffer },

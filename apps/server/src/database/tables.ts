@@ -6,6 +6,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { BenefitsTables } from '../features/benefits/tables';
 import type { BranchesTables } from '../features/branches/tables';
 import type { CommunesTables } from '../features/communes/tables';
+import type { CvBuilderTables } from '../features/cv-builder/tables';
 import type { CvsTables } from '../features/cvs/tables';
 import type { DocumentsTables } from '../features/documents/tables';
 import type { EvaluationsTables } from '../features/evaluations/tables';
@@ -17,6 +18,8 @@ import type { PayDocumentsTables } from '../features/pay-documents/tables';
 import type { ProfileTables } from '../features/profile/tables';
 import type { PushTables } from '../features/push/tables';
 import type { RateLimitsTables } from '../features/rate-limits/tables';
+import type { SavedOffersTables } from '../features/saved-offers/tables';
+import type { SearchAlertsTables } from '../features/search-alerts/tables';
 import type { TimeEntriesTables } from '../features/time-entries/tables';
 import type { IdempotencyTables } from './idempotency';
 
@@ -30,6 +33,7 @@ export interface Tables
     BenefitsTables,
     BranchesTables,
     CommunesTables,
+    CvBuilderTables,
     CvsTables,
     DocumentsTables,
     EvaluationsTables,
@@ -41,5 +45,7 @@ export interface Tables
     ProfileTables,
     PushTables,
     RateLimitsTables,
+    SavedOffersTables,
+    SearchAlertsTables,
     TimeEntriesTables,
     IdempotencyTables {}

@@ -9,13 +9,16 @@ import { benefitsFeature } from './benefits/routes';
 import { branchesFeature } from './branches/routes';
 import { communesFeature } from './communes/routes';
 import { configFeature } from './config/routes';
+import { cvBuilderFeature } from './cv-builder/routes';
 import { cvsFeature } from './cvs/routes';
 import { documentsFeature } from './documents/routes';
 import { evaluationsFeature } from './evaluations/routes';
 import { filesFeature } from './files/routes';
 import { healthFeature } from './health/routes';
 import { homeFeature } from './home/routes';
+import { mapFeature } from './map/routes';
 import { messagesFeature } from './messages/routes';
+import { monthlySummaryFeature } from './monthly-summary/routes';
 import { notificationsFeature } from './notifications/routes';
 import { offersFeature } from './offers/routes';
 import { payDocumentsFeature } from './pay-documents/routes';
@@ -24,6 +27,8 @@ import { personalDataFeature } from './personal-data/routes';
 import { profileFeature } from './profile/routes';
 import { pushFeature } from './push/routes';
 import { rateLimitsFeature } from './rate-limits/routes';
+import { savedOffersFeature } from './saved-offers/routes';
+import { searchAlertsFeature } from './search-alerts/routes';
 import { settingsFeature } from './settings/routes';
 import { timeEntriesFeature } from './time-entries/routes';
 import { todayFeature } from './today/routes';
@@ -39,13 +44,16 @@ export const features: Feature[] = [
   branchesFeature,
   communesFeature,
   configFeature,
+  cvBuilderFeature,
   cvsFeature,
   documentsFeature,
   evaluationsFeature,
   filesFeature,
   healthFeature,
   homeFeature,
+  mapFeature,
   messagesFeature,
+  monthlySummaryFeature,
   notificationsFeature,
   offersFeature,
   payDocumentsFeature,
@@ -54,6 +62,8 @@ export const features: Feature[] = [
   profileFeature,
   pushFeature,
   rateLimitsFeature,
+  savedOffersFeature,
+  searchAlertsFeature,
   settingsFeature,
   timeEntriesFeature,
   todayFeature,

@@ -10,6 +10,8 @@ import { seedMessages } from './seeders/seed-messages';
 import { seedOffers } from './seeders/seed-offers';
 import { seedPayDocuments } from './seeders/seed-pay-documents';
 import { seedProfiles } from './seeders/seed-profiles';
+import { seedSavedOffers } from './seeders/seed-saved-offers';
+import { seedSearchAlerts } from './seeders/seed-search-alerts';
 import { seedTimeEntries } from './seeders/seed-time-entries';
 
 /** In dependency order. */
@@ -26,4 +28,6 @@ export const demoSeeders: ((agency: DemoAgency) => Promise<void>)[] = [
   seedPayDocuments,
   seedBenefits,
   seedMessages,
+  seedSavedOffers,
+  seedSearchAlerts,
 ];

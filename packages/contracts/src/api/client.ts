@@ -33,7 +33,7 @@ export interface RequestOptions {
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export function buildRequestPath(
-  route: RouteDefinition,
+  route: { path: string },
   { params = {}, query = {} }: RequestInput,
 ): string {
   const path = route.path.replace(/:(\w+)/g, (_match, name: string) =>

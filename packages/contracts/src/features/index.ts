@@ -9,12 +9,15 @@ import { benefitsRoutes } from './benefits/routes';
 import { branchesRoutes, type BranchesErrorCode } from './branches/routes';
 import { communesRoutes, type CommunesErrorCode } from './communes/routes';
 import { configRoutes } from './config/routes';
+import { cvBuilderRoutes } from './cv-builder/routes';
 import { cvsRoutes, type CvsErrorCode } from './cvs/routes';
 import { documentsRoutes, type DocumentsErrorCode } from './documents/routes';
 import { evaluationsRoutes, type EvaluationsErrorCode } from './evaluations/routes';
 import { filesRoutes, type FilesErrorCode } from './files/routes';
 import { homeRoutes } from './home/routes';
+import { mapRoutes } from './map/routes';
 import { messagesRoutes } from './messages/routes';
+import { monthlySummaryRoutes } from './monthly-summary/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { offersRoutes, type OffersErrorCode } from './offers/routes';
 import { payDocumentsRoutes, type PayDocumentsErrorCode } from './pay-documents/routes';
@@ -22,6 +25,8 @@ import { peopleRoutes, type PeopleErrorCode } from './people/routes';
 import { personalDataRoutes, type PersonalDataErrorCode } from './personal-data/routes';
 import { profileRoutes } from './profile/routes';
 import { pushRoutes } from './push/routes';
+import { savedOffersRoutes, type SavedOffersErrorCode } from './saved-offers/routes';
+import { searchAlertsRoutes, type SearchAlertsErrorCode } from './search-alerts/routes';
 import { settingsRoutes } from './settings/routes';
 import { timeEntriesRoutes, type TimeEntriesErrorCode } from './time-entries/routes';
 import { todayRoutes } from './today/routes';
@@ -36,12 +41,15 @@ export * from './benefits';
 export * from './branches';
 export * from './communes';
 export * from './config';
+export * from './cv-builder';
 export * from './cvs';
 export * from './documents';
 export * from './evaluations';
 export * from './files';
 export * from './home';
+export * from './map';
 export * from './messages';
+export * from './monthly-summary';
 export * from './notifications';
 export * from './offers';
 export * from './pay-documents';
@@ -49,6 +57,8 @@ export * from './people';
 export * from './personal-data';
 export * from './profile';
 export * from './push';
+export * from './saved-offers';
+export * from './search-alerts';
 export * from './settings';
 export * from './time-entries';
 export * from './today';
@@ -64,12 +74,15 @@ export const apiRoutes = {
   ...branchesRoutes,
   ...communesRoutes,
   ...configRoutes,
+  ...cvBuilderRoutes,
   ...cvsRoutes,
   ...documentsRoutes,
   ...evaluationsRoutes,
   ...filesRoutes,
   ...homeRoutes,
+  ...mapRoutes,
   ...messagesRoutes,
+  ...monthlySummaryRoutes,
   ...notificationsRoutes,
   ...offersRoutes,
   ...payDocumentsRoutes,
@@ -77,6 +90,8 @@ export const apiRoutes = {
   ...personalDataRoutes,
   ...profileRoutes,
   ...pushRoutes,
+  ...savedOffersRoutes,
+  ...searchAlertsRoutes,
   ...settingsRoutes,
   ...timeEntriesRoutes,
   ...todayRoutes,
@@ -99,4 +114,6 @@ export type ErrorCode =
   | PayDocumentsErrorCode
   | PeopleErrorCode
   | PersonalDataErrorCode
+  | SavedOffersErrorCode
+  | SearchAlertsErrorCode
   | TimeEntriesErrorCode;

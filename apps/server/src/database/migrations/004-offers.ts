@@ -5,6 +5,7 @@ export const offersMigration = sql`
 
   create table offers (
     id uuid primary key,
+    sequence_number bigint generated always as identity unique,
     branch_id uuid not null references branches,
     created_at timestamptz not null,
     latitude double precision not null,

@@ -18,6 +18,9 @@ import { benefitsMigration } from './015-benefits';
 import { rateLimitsMigration } from './016-rate-limits';
 import { deletionMigration } from './017-deletion';
 import { administrationMigration } from './018-administration';
+import { cvContentsMigration } from './022-cv-contents';
+import { savedOffersMigration } from './023-saved-offers';
+import { searchAlertsMigration } from './024-search-alerts';
 
 /** Applied in name order. A released migration is never edited: add another one. */
 export const migrations: Record<string, RawBuilder<unknown>> = {
@@ -39,4 +42,7 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '016-rate-limits': rateLimitsMigration,
   '017-deletion': deletionMigration,
   '018-administration': administrationMigration,
+  '022-cv-contents': cvContentsMigration,
+  '023-saved-offers': savedOffersMigration,
+  '024-search-alerts': searchAlertsMigration,
 };

@@ -8,7 +8,7 @@ import {
   type StoredFile,
 } from '@relais/contracts';
 
-import type { Transaction } from '../../database/create-database';
+import type { Database, Transaction } from '../../database/create-database';
 import { claimRequestId } from '../../database/idempotency';
 import { NotFoundError, UnprocessableError } from '../../http/errors';
 import { publishUserChange } from '../../live-events/publish-change';
@@ -24,6 +24,21 @@ import { listCvs } from './list-cvs';
 import { mergeImages } from './merge-images';
 
 const MERGED_FILE_NAME = 'CV.pdf';
+
+export function storeCvPdf(
+  services: Services,
+  database: Database,
+  userId: string,
+  pdf: { fileName: string; content: Buffer },
+): Promise<StoredFile> {
+  return storeFile(services, database, {
+    ...pdf,
+    id: randomUUID(),
+    uploaderId: userId,
+    purpose: 'cv',
+    contentType: CONTENT_TYPES.pdf,
+  });
+}
 
 /** Returns the uploaded PDF or DOCX, or stores the uploaded images as one PDF. */
 async function resolveCvFile(
@@ -45,12 +60,8 @@ async function resolveCvFile(
   const jpegs = await Promise.all(
     files.map(({ storageKey }) => readStoredContent(services, storageKey)),
   );
-  return storeFile(services, transaction, {
-    id: randomUUID(),
-    uploaderId: userId,
-    purpose: 'cv',
+  return storeCvPdf(services, transaction, userId, {
     fileName: MERGED_FILE_NAME,
-    contentType: CONTENT_TYPES.pdf,
     content: await mergeImages(jpegs),
   });
 }
@@ -64,16 +75,18 @@ async function deleteOldVersions(transaction: Transaction, userId: string): Prom
   }
 }
 
-export function createCv(
+/** Makes the file that `resolveFile` returns the current CV. A repeated `request` adds nothing. */
+export function addCvVersion(
   services: Services,
   userId: string,
-  request: CreateCvRequest,
+  request: { id: string },
+  resolveFile: (transaction: Transaction) => Promise<StoredFile>,
 ): Promise<Cv> {
-  const { id, fileIds } = request;
+  const { id } = request;
   return services.database.transaction().execute(async (transaction) => {
     if ((await claimRequestId(transaction, userId, 'Cv', request)) === 'new') {
       await lockUser(transaction, userId);
-      const file = await resolveCvFile(services, transaction, userId, fileIds);
+      const file = await resolveFile(transaction);
       await transaction
         .insertInto('cvs')
         .values({ id, userId, fileId: file.id, uploadedAt: services.clock.getCurrentTime() })
@@ -86,4 +99,14 @@ export function createCv(
     if (!cv) throw new NotFoundError('Cv', id);
     return cv;
   });
+}
+
+export function createCv(
+  services: Services,
+  userId: string,
+  request: CreateCvRequest,
+): Promise<Cv> {
+  return addCvVersion(services, userId, request, (transaction) =>
+    resolveCvFile(services, transaction, userId, request.fileIds),
+  );
 }

@@ -29,15 +29,14 @@ async function findWiderSearch(
   return { radiusKm, offerCount: await countOffers(database, { ...criteria, radiusKm }) };
 }
 
-export async function searchOffers(
+export async function resolveOfferSearch(
   services: Services,
   userId: string,
   search: OfferSearch,
-): Promise<OfferSearchResult> {
-  const { database } = services;
+): Promise<{ criteria: OfferCriteria; city: string | null; correctedKeyword: string | null }> {
   const [{ origin, city, radiusKm }, { textQuery, correctedKeyword }] = await Promise.all([
     resolveSearchArea(services, userId, search),
-    resolveKeyword(database, search.keyword),
+    resolveKeyword(services.database, search.keyword),
   ]);
   const criteria = {
     origin,
@@ -46,10 +45,20 @@ export async function searchOffers(
     sectors: search.sector,
     contractTypes: search.contractType,
   };
+  return { criteria, city, correctedKeyword };
+}
+
+export async function searchOffers(
+  services: Services,
+  userId: string,
+  search: OfferSearch,
+): Promise<OfferSearchResult> {
+  const { database } = services;
+  const { criteria, city, correctedKeyword } = await resolveOfferSearch(services, userId, search);
   const [page, totalCount] = await Promise.all([
     fetchOfferPage(database, userId, criteria, search),
     search.cursor ? Promise.resolve(undefined) : countOffers(database, criteria),
   ]);
   const widerSearch = totalCount === 0 ? await findWiderSearch(database, criteria) : null;
-  return { ...page, city, radiusKm, correctedKeyword, totalCount, widerSearch };
+  return { ...page, city, radiusKm: criteria.radiusKm, correctedKeyword, totalCount, widerSearch };
 }

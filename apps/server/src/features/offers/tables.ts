@@ -6,6 +6,8 @@ import type { Timestamp } from '../../database/column-types';
 export interface OffersTables {
   offers: {
     id: string;
+    /** The order of insertion. `createdAt` differs: an imported offer keeps its publication date. */
+    sequenceNumber: Generated<number>;
     branchId: string;
     /** The France Travail id of an imported offer. */
     externalId: string | null;

@@ -21,6 +21,9 @@ const PURGED_SEPARATELY = {};
 export const USER_TABLE_RULES: Partial<Record<keyof Tables, UserTableRule>> = {
   profiles: PURGED_AND_EXPORTED,
   cvs: PURGED_AND_EXPORTED,
+  cvContents: PURGED_AND_EXPORTED,
+  savedOffers: PURGED_AND_EXPORTED,
+  searchAlerts: PURGED_AND_EXPORTED,
   applications: PURGED_AND_EXPORTED,
   documents: PURGED_AND_EXPORTED,
   messages: PURGED_AND_EXPORTED,

@@ -1,0 +1,3 @@
+export * from './declaration-period';
+export * from './routes';
+export * from './schemas';

@@ -43,6 +43,14 @@ import { personalDataStaffTranslations } from '../features/personal-data/staff/t
 import { personalDataTranslations } from '../features/personal-data/translations';
 import { profileTranslations } from '../features/profile/translations';
 import { pushTranslations } from '../features/push/translations';
+import {
+  savedOffersErrorMessages,
+  savedOffersTranslations,
+} from '../features/saved-offers/translations';
+import {
+  searchAlertsErrorMessages,
+  searchAlertsTranslations,
+} from '../features/search-alerts/translations';
 import { privacyTranslations } from '../features/settings/privacy/translations';
 import { settingsTranslations } from '../features/settings/translations';
 import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
@@ -87,6 +95,8 @@ export const namespaces = {
   personalData: personalDataTranslations,
   profile: profileTranslations,
   push: pushTranslations,
+  savedOffers: savedOffersTranslations,
+  searchAlerts: searchAlertsTranslations,
   privacy: privacyTranslations,
   settings: settingsTranslations,
   timeEntriesStaff: timeEntriesStaffTranslations,
@@ -116,6 +126,8 @@ export const errorMessages = {
   ...payDocumentsErrorMessages,
   ...peopleErrorMessages,
   ...personalDataErrorMessages,
+  ...savedOffersErrorMessages,
+  ...searchAlertsErrorMessages,
   ...timeEntriesErrorMessages,
   ...commonErrorMessages,
 };

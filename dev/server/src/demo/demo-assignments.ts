@@ -80,5 +80,7 @@ export const DEMO_ASSIGNMENTS: [
   ['marie', BIOVALLEE, 'Opératrice de contrôle qualité en salle blanche', 1410, -10, -3],
   ['marie', BIOVALLEE, 'Conductrice de ligne de conditionnement pharmaceutique', 1465, -2, 5],
   ['paul', LOGIVANE, 'Manutentionnaire', 1260, 1, 2],
+  ['bruno', VALDOR, 'Manutentionnaire', 1260, 0, 0],
+  ['gilles', LOGIVANE, 'Préparateur de commandes', 1260, -22, -15],
   ['fatou', BELLERIVE, 'Réceptionniste', 1340, -5, 4],
 ];

@@ -90,6 +90,14 @@ export const DEMO_PEOPLE = {
     postcode: '75019',
     branchKey: 'paris',
   },
+  /** Has asked for deletion, with hours left to approve. */
+  bruno: { role: 'temp', firstName: 'Bruno', lastName: 'Carvalho', postcode: '69200' },
+  /** Has asked for deletion; the purge is due within a week. */
+  elodie: { role: 'candidate', firstName: 'Élodie', lastName: 'Vasseur', postcode: '69004' },
+  /** Purged; his pay documents are retained. */
+  gilles: { role: 'temp', firstName: 'Gilles', lastName: 'Renaud', postcode: '69100' },
+  /** Deactivated. */
+  denis: { role: 'staff', firstName: 'Denis', lastName: 'Lambert' },
 } satisfies Record<string, DemoPerson>;
 
 export type DemoPersonKey = keyof typeof DEMO_PEOPLE;

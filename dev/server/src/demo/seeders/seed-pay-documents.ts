@@ -117,8 +117,8 @@ async function seedCertificates(agency: DemoAgency, worker: DemoUser): Promise<v
 }
 
 export async function seedPayDocuments(agency: DemoAgency): Promise<void> {
-  const { malik, lea, nabil, karim, marie } = agency.users;
-  for (const worker of [malik, lea, nabil, karim, marie]) {
+  const { malik, lea, nabil, karim, marie, gilles } = agency.users;
+  for (const worker of [malik, lea, nabil, karim, marie, gilles]) {
     await seedPayslips(agency, worker);
     await seedCertificates(agency, worker);
   }

@@ -1,4 +1,5 @@
 import type { DemoAgency } from './demo-agency';
+import { seedAdministration } from './seeders/seed-administration';
 import { seedAdvances } from './seeders/seed-advances';
 import { seedApplications } from './seeders/seed-applications';
 import { seedAssignments } from './seeders/seed-assignments';
@@ -9,6 +10,7 @@ import { seedEvaluations } from './seeders/seed-evaluations';
 import { seedMessages } from './seeders/seed-messages';
 import { seedOffers } from './seeders/seed-offers';
 import { seedPayDocuments } from './seeders/seed-pay-documents';
+import { seedPersonalData } from './seeders/seed-personal-data';
 import { seedProfiles } from './seeders/seed-profiles';
 import { seedSavedOffers } from './seeders/seed-saved-offers';
 import { seedSearchAlerts } from './seeders/seed-search-alerts';
@@ -28,6 +30,8 @@ export const demoSeeders: ((agency: DemoAgency) => Promise<void>)[] = [
   seedPayDocuments,
   seedBenefits,
   seedMessages,
+  seedAdministration,
+  seedPersonalData,
   seedSavedOffers,
   seedSearchAlerts,
 ];

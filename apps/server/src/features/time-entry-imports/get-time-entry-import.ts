@@ -1,0 +1,62 @@
+import type { TimeEntryImport } from '@relais/contracts';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { fetchPage, mapPage } from '../../database/fetch-page';
+import { NotFoundError } from '../../http/errors';
+import type { Services } from '../../services';
+import { sumPreviewRows } from './preview-rows';
+
+const PAGE_SIZE = 500;
+
+export async function getTimeEntryImport(
+  { database }: Services,
+  staffId: string,
+  id: string,
+  cursor?: string,
+): Promise<TimeEntryImport> {
+  const { status, failure, headers, publishedTotals } = await database
+    .selectFrom('timeEntryImports')
+    .selectAll()
+    .where('id', '=', id)
+    .where('staffId', '=', staffId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('TimeEntryImport', id));
+  const rowQuery = database
+    .selectFrom('timeEntryImportRows')
+    .selectAll()
+    .select((builder) =>
+      jsonObjectFrom(
+        builder
+          .selectFrom('users')
+          .select(['id', 'firstName', 'lastName'])
+          .whereRef('id', '=', 'userId'),
+      ).as('user'),
+    )
+    .where('importId', '=', id);
+  const page = await fetchPage(rowQuery, {
+    cursor,
+    sortKeys: [sql`(refusal is null)`, 'line'],
+    direction: 'asc',
+    pageSize: PAGE_SIZE,
+  });
+
+  return {
+    id,
+    status,
+    ...failure,
+    ...(publishedTotals ?? (await sumPreviewRows(database, id))),
+    ...mapPage(page, ({ line, outcome, user, shift, refusal, cells }) => ({
+      id: String(line),
+      line,
+      outcome,
+      user,
+      userId: user?.id,
+      ...shift,
+      ...(refusal && {
+        errorCode: refusal.errorCode,
+        column: headers?.[refusal.field],
+        value: cells[refusal.field],
+      }),
+    })),
+  };
+}

@@ -33,6 +33,8 @@ import { notificationsTranslations } from '../features/notifications/translation
 import { sectorsTranslations } from '../features/offers/sectors/translations';
 import { offersStaffTranslations } from '../features/offers/staff/translations';
 import { offersErrorMessages, offersTranslations } from '../features/offers/translations';
+import { payDocumentImportsErrorMessages } from '../features/pay-document-imports/error-translations';
+import { payImportsStaffTranslations } from '../features/pay-document-imports/staff/translations';
 import {
   payDocumentsErrorMessages,
   payDocumentsTranslations,
@@ -56,6 +58,10 @@ import { settingsTranslations } from '../features/settings/translations';
 import { timeEntriesErrorMessages } from '../features/time-entries/error-translations';
 import { timeEntriesStaffTranslations } from '../features/time-entries/staff/translations';
 import { timeEntriesTranslations } from '../features/time-entries/translations';
+import {
+  timeEntryImportsErrorMessages,
+  timeEntryImportsStaffTranslations,
+} from '../features/time-entry-imports/staff/translations';
 import { todayTranslations } from '../features/today/translations';
 import { navigationTranslations } from '../navigation/translations';
 import { offlineTranslations } from '../offline/translations';
@@ -89,6 +95,7 @@ export const namespaces = {
   sectors: sectorsTranslations,
   offersStaff: offersStaffTranslations,
   offers: offersTranslations,
+  payImportsStaff: payImportsStaffTranslations,
   payDocuments: payDocumentsTranslations,
   people: peopleTranslations,
   personalDataStaff: personalDataStaffTranslations,
@@ -101,6 +108,7 @@ export const namespaces = {
   settings: settingsTranslations,
   timeEntriesStaff: timeEntriesStaffTranslations,
   timeEntries: timeEntriesTranslations,
+  timeEntryImportsStaff: timeEntryImportsStaffTranslations,
   today: todayTranslations,
   common: commonTranslations,
   navigation: navigationTranslations,
@@ -123,11 +131,13 @@ export const errorMessages = {
   ...evaluationsErrorMessages,
   ...filesErrorMessages,
   ...offersErrorMessages,
+  ...payDocumentImportsErrorMessages,
   ...payDocumentsErrorMessages,
   ...peopleErrorMessages,
   ...personalDataErrorMessages,
   ...savedOffersErrorMessages,
   ...searchAlertsErrorMessages,
   ...timeEntriesErrorMessages,
+  ...timeEntryImportsErrorMessages,
   ...commonErrorMessages,
 };

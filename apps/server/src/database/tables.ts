@@ -14,6 +14,7 @@ import type { FilesTables } from '../features/files/tables';
 import type { MessagesTables } from '../features/messages/tables';
 import type { NotificationsTables } from '../features/notifications/tables';
 import type { OffersTables } from '../features/offers/tables';
+import type { PayDocumentImportsTables } from '../features/pay-document-imports/tables';
 import type { PayDocumentsTables } from '../features/pay-documents/tables';
 import type { ProfileTables } from '../features/profile/tables';
 import type { PushTables } from '../features/push/tables';
@@ -21,6 +22,7 @@ import type { RateLimitsTables } from '../features/rate-limits/tables';
 import type { SavedOffersTables } from '../features/saved-offers/tables';
 import type { SearchAlertsTables } from '../features/search-alerts/tables';
 import type { TimeEntriesTables } from '../features/time-entries/tables';
+import type { TimeEntryImportsTables } from '../features/time-entry-imports/tables';
 import type { IdempotencyTables } from './idempotency';
 
 export interface Tables
@@ -41,6 +43,7 @@ export interface Tables
     MessagesTables,
     NotificationsTables,
     OffersTables,
+    PayDocumentImportsTables,
     PayDocumentsTables,
     ProfileTables,
     PushTables,
@@ -48,4 +51,5 @@ export interface Tables
     SavedOffersTables,
     SearchAlertsTables,
     TimeEntriesTables,
+    TimeEntryImportsTables,
     IdempotencyTables {}

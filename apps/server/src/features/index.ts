@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { administrationFeature } from './administration/routes';
 import { advancesFeature } from './advances/routes';
 import { applicationsFeature } from './applications/routes';
+import { assignmentExtensionsFeature } from './assignment-extensions/routes';
 import { assignmentsFeature } from './assignments/routes';
 import { auditFeature } from './audit/routes';
 import { authFeature } from './auth/routes';
@@ -21,7 +22,9 @@ import { messagesFeature } from './messages/routes';
 import { monthlySummaryFeature } from './monthly-summary/routes';
 import { notificationsFeature } from './notifications/routes';
 import { offersFeature } from './offers/routes';
+import { payDocumentImportsFeature } from './pay-document-imports/routes';
 import { payDocumentsFeature } from './pay-documents/routes';
+import { payrollExportsFeature } from './payroll-exports/routes';
 import { peopleFeature } from './people/routes';
 import { personalDataFeature } from './personal-data/routes';
 import { profileFeature } from './profile/routes';
@@ -31,12 +34,14 @@ import { savedOffersFeature } from './saved-offers/routes';
 import { searchAlertsFeature } from './search-alerts/routes';
 import { settingsFeature } from './settings/routes';
 import { timeEntriesFeature } from './time-entries/routes';
+import { timeEntryImportsFeature } from './time-entry-imports/routes';
 import { todayFeature } from './today/routes';
 
 export const features: Feature[] = [
   administrationFeature,
   advancesFeature,
   applicationsFeature,
+  assignmentExtensionsFeature,
   assignmentsFeature,
   auditFeature,
   authFeature,
@@ -56,7 +61,9 @@ export const features: Feature[] = [
   monthlySummaryFeature,
   notificationsFeature,
   offersFeature,
+  payDocumentImportsFeature,
   payDocumentsFeature,
+  payrollExportsFeature,
   peopleFeature,
   personalDataFeature,
   profileFeature,
@@ -66,5 +73,6 @@ export const features: Feature[] = [
   searchAlertsFeature,
   settingsFeature,
   timeEntriesFeature,
+  timeEntryImportsFeature,
   todayFeature,
 ];

@@ -9,6 +9,7 @@ import { seedDocuments } from './seeders/seed-documents';
 import { seedEvaluations } from './seeders/seed-evaluations';
 import { seedMessages } from './seeders/seed-messages';
 import { seedOffers } from './seeders/seed-offers';
+import { seedPayDocumentImports } from './seeders/seed-pay-document-imports';
 import { seedPayDocuments } from './seeders/seed-pay-documents';
 import { seedPersonalData } from './seeders/seed-personal-data';
 import { seedProfiles } from './seeders/seed-profiles';
@@ -31,6 +32,7 @@ export const demoSeeders: ((agency: DemoAgency) => Promise<void>)[] = [
   seedBenefits,
   seedMessages,
   seedAdministration,
+  seedPayDocumentImports,
   seedPersonalData,
   seedSavedOffers,
   seedSearchAlerts,

@@ -2,6 +2,7 @@ import type { CommonErrorCode } from '../api/errors';
 import { administrationRoutes, type AdministrationErrorCode } from './administration/routes';
 import { advancesRoutes, type AdvancesErrorCode } from './advances/routes';
 import { applicationsRoutes, type ApplicationsErrorCode } from './applications/routes';
+import { assignmentExtensionsRoutes } from './assignment-extensions/routes';
 import { assignmentsRoutes, type AssignmentsErrorCode } from './assignments/routes';
 import { auditRoutes } from './audit/routes';
 import { authRoutes, type AuthErrorCode } from './auth/routes';
@@ -20,7 +21,12 @@ import { messagesRoutes } from './messages/routes';
 import { monthlySummaryRoutes } from './monthly-summary/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { offersRoutes, type OffersErrorCode } from './offers/routes';
+import {
+  payDocumentImportsRoutes,
+  type PayDocumentImportsErrorCode,
+} from './pay-document-imports/routes';
 import { payDocumentsRoutes, type PayDocumentsErrorCode } from './pay-documents/routes';
+import { payrollExportsRoutes } from './payroll-exports/routes';
 import { peopleRoutes, type PeopleErrorCode } from './people/routes';
 import { personalDataRoutes, type PersonalDataErrorCode } from './personal-data/routes';
 import { profileRoutes } from './profile/routes';
@@ -29,11 +35,16 @@ import { savedOffersRoutes, type SavedOffersErrorCode } from './saved-offers/rou
 import { searchAlertsRoutes, type SearchAlertsErrorCode } from './search-alerts/routes';
 import { settingsRoutes } from './settings/routes';
 import { timeEntriesRoutes, type TimeEntriesErrorCode } from './time-entries/routes';
+import {
+  timeEntryImportsRoutes,
+  type TimeEntryImportsErrorCode,
+} from './time-entry-imports/routes';
 import { todayRoutes } from './today/routes';
 
 export * from './administration';
 export * from './advances';
 export * from './applications';
+export * from './assignment-extensions';
 export * from './assignments';
 export * from './audit';
 export * from './auth';
@@ -52,7 +63,9 @@ export * from './messages';
 export * from './monthly-summary';
 export * from './notifications';
 export * from './offers';
+export * from './pay-document-imports';
 export * from './pay-documents';
+export * from './payroll-exports';
 export * from './people';
 export * from './personal-data';
 export * from './profile';
@@ -61,12 +74,14 @@ export * from './saved-offers';
 export * from './search-alerts';
 export * from './settings';
 export * from './time-entries';
+export * from './time-entry-imports';
 export * from './today';
 
 export const apiRoutes = {
   ...administrationRoutes,
   ...advancesRoutes,
   ...applicationsRoutes,
+  ...assignmentExtensionsRoutes,
   ...assignmentsRoutes,
   ...auditRoutes,
   ...authRoutes,
@@ -85,7 +100,9 @@ export const apiRoutes = {
   ...monthlySummaryRoutes,
   ...notificationsRoutes,
   ...offersRoutes,
+  ...payDocumentImportsRoutes,
   ...payDocumentsRoutes,
+  ...payrollExportsRoutes,
   ...peopleRoutes,
   ...personalDataRoutes,
   ...profileRoutes,
@@ -94,6 +111,7 @@ export const apiRoutes = {
   ...searchAlertsRoutes,
   ...settingsRoutes,
   ...timeEntriesRoutes,
+  ...timeEntryImportsRoutes,
   ...todayRoutes,
 };
 
@@ -111,9 +129,11 @@ export type ErrorCode =
   | EvaluationsErrorCode
   | FilesErrorCode
   | OffersErrorCode
+  | PayDocumentImportsErrorCode
   | PayDocumentsErrorCode
   | PeopleErrorCode
   | PersonalDataErrorCode
   | SavedOffersErrorCode
   | SearchAlertsErrorCode
-  | TimeEntriesErrorCode;
+  | TimeEntriesErrorCode
+  | TimeEntryImportsErrorCode;

@@ -18,6 +18,8 @@ import { benefitsMigration } from './015-benefits';
 import { rateLimitsMigration } from './016-rate-limits';
 import { deletionMigration } from './017-deletion';
 import { administrationMigration } from './018-administration';
+import { payDocumentImportsMigration } from './020-pay-document-imports';
+import { timeEntryImportsMigration } from './021-time-entry-imports';
 import { cvContentsMigration } from './022-cv-contents';
 import { savedOffersMigration } from './023-saved-offers';
 import { searchAlertsMigration } from './024-search-alerts';
@@ -42,6 +44,8 @@ export const migrations: Record<string, RawBuilder<unknown>> = {
   '016-rate-limits': rateLimitsMigration,
   '017-deletion': deletionMigration,
   '018-administration': administrationMigration,
+  '020-pay-document-imports': payDocumentImportsMigration,
+  '021-time-entry-imports': timeEntryImportsMigration,
   '022-cv-contents': cvContentsMigration,
   '023-saved-offers': savedOffersMigration,
   '024-search-alerts': searchAlertsMigration,

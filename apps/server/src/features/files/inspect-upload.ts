@@ -29,7 +29,9 @@ export async function inspectUpload(
 ): Promise<FileContent> {
   if (content.length === 0) throw new UnprocessableError('unreadable_file', 'The file has 0 bytes');
   const detectedType = await fileTypeFromBuffer(content);
-  const { mime: contentType, ext: extension } = detectedType ?? CSV_FILE_TYPE;
+  // The UTF-16 byte order mark of Excel's "Unicode text" is also an MPEG audio frame header.
+  const isText = !detectedType || detectedType.mime === 'audio/mpeg';
+  const { mime: contentType, ext: extension } = isText ? CSV_FILE_TYPE : detectedType;
   const { contentTypes } = FILE_RULES[purpose];
   if (!contentTypes.includes(contentType)) {
     const message = `Content type is ${detectedType?.mime ?? 'unknown'}; purpose ${purpose} accepts ${contentTypes.join(', ')}`;

@@ -18,6 +18,7 @@ import {
   testServer,
   uploadPayImportFiles,
 } from '../../../test/fixtures';
+import { purgeUser } from '../personal-data/purge-user';
 import { deleteExpiredPayImportsJob } from './delete-pay-import';
 
 let staff;
@@ -146,4 +147,18 @@ it('deletes an abandoned import and tells its creator', async () => {
 
   expect(await listTableRows('files')).toEqual([]);
   expect(await getNotificationTypes(staff)).toEqual(['pay_import_expired']);
+});
+
+it("deletes a purged worker's pages and files, also a page shared with another worker", async () => {
+  const worker = await createTempWorker({ payrollNumber: '0412' });
+  const { items } = await importPages(['Mat. 0412', 'Mat. 0412\nMat. 0388', 'Mat. 0388']);
+
+  await testServer.database
+    .transaction()
+    .execute((transaction) =>
+      purgeUser(transaction, worker.id, null, testServer.clock.getCurrentTime()),
+    );
+
+  expect(await listTableRows('payImportItems')).toMatchObject([{ id: items[2].id }]);
+  expect(await listTableRows('files')).toMatchObject([{ id: items[2].fileId }]);
 });

@@ -6,6 +6,7 @@ import { deleteUserJobs } from '../../jobs/job';
 import { disconnectUser, publishUserChange } from '../../live-events/publish-change';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { deleteFiles } from '../files/delete-files';
+import { deleteUserImportItems } from '../pay-document-imports/delete-pay-import';
 import { USER_TABLE_RULES } from './user-tables';
 
 async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {
@@ -106,6 +107,7 @@ export async function purgeUser(
   await deleteUserJobs(transaction, userId);
   await deleteUserRows(transaction, userId);
   await deleteUserFiles(transaction, userId);
+  await deleteUserImportItems(transaction, userId);
   await reduceRetainedRows(transaction, userId);
   await reduceUserRow(transaction, userId, currentTime);
   await recordAuditEvent(transaction, {

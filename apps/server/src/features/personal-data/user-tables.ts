@@ -36,6 +36,7 @@ export const USER_TABLE_RULES: Partial<Record<keyof Tables, UserTableRule>> = {
   emailCodes: PURGED_ONLY,
   creationRequests: PURGED_ONLY,
   messageThreads: PURGED_ONLY,
+  timeEntryImportRows: PURGED_ONLY,
 
   // Pay documents and the payroll records behind them are retained.
   assignments: { exportedRows: ALL_ROWS },
@@ -46,8 +47,11 @@ export const USER_TABLE_RULES: Partial<Record<keyof Tables, UserTableRule>> = {
   files: PURGED_SEPARATELY,
   fileReferences: PURGED_SEPARATELY,
   auditEvents: PURGED_SEPARATELY,
+  payImportItems: PURGED_SEPARATELY,
 
   staffBranches: STAFF_ONLY,
   totpCredentials: STAFF_ONLY,
   applicationEvents: STAFF_ONLY,
+  payImports: STAFF_ONLY,
+  timeEntryImports: STAFF_ONLY,
 };

@@ -11,6 +11,7 @@ import {
   listTableRows,
   testServer,
 } from '../../../test/fixtures';
+import { purgeUser } from '../personal-data/purge-user';
 import { deleteExpiredTimeEntryImportsJob } from './delete-time-entry-import';
 
 const TWO_DAYS_CSV = createHoursCsv(
@@ -117,6 +118,18 @@ it('deletes the rows of an abandoned import', async () => {
     ...testServer,
     clock: { getCurrentTime: () => new Date('2027-01-10') },
   });
+
+  expect(await listTableRows('timeEntryImportRows')).toEqual([]);
+});
+
+it("deletes a purged worker's rows", async () => {
+  await importTwoDays();
+
+  await testServer.database
+    .transaction()
+    .execute((transaction) =>
+      purgeUser(transaction, worker.id, null, testServer.clock.getCurrentTime()),
+    );
 
   expect(await listTableRows('timeEntryImportRows')).toEqual([]);
 });

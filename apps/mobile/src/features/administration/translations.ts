@@ -48,14 +48,14 @@ export const administrationTranslations = defineTranslations({
         },
         deactivateStaffMember: {
           label: 'Désactiver l’accès',
-          title: 'Désactiver l’accès de {{name}} ?',
+          title: 'Désactiver l’accès pour {{name}} ?',
           message:
             'Ses appareils seront déconnectés immédiatement. Ses actions resteront dans le journal.',
           done: 'L’accès est désactivé.',
         },
         reactivateStaffMember: {
           label: 'Réactiver l’accès',
-          title: 'Réactiver l’accès de {{name}} ?',
+          title: 'Réactiver l’accès pour {{name}} ?',
           message: 'Cette personne retrouvera les dossiers de ses agences.',
           done: 'L’accès est réactivé.',
         },

@@ -41,7 +41,8 @@ function AuditEntryCard({
   const { t } = useTranslation('audit');
   const { locale, formatDayAndTime } = useFormats();
   const getPersonName = usePersonName();
-  const { action, actor, subject, createdAt } = entry;
+  const { action, actor, subject, resourceName, createdAt } = entry;
+  const targetName = subject ? getPersonName(subject) : resourceName;
   const isRead = action === 'file.opened' || action === 'application.viewed';
   return (
     <Card padding={12} onPress={actor || subject ? onPress : undefined}>
@@ -50,7 +51,7 @@ function AuditEntryCard({
         <Column isFlexible gap={2}>
           <Text variant="bodyStrong">
             {AUDIT_ACTION_LABELS[action][locale]}
-            {subject && ` · ${getPersonName(subject)}`}
+            {targetName && ` · ${targetName}`}
           </Text>
           <Text variant="label" color="textSecondary">
             {actor ? t('actor', { name: getPersonName(actor) }) : t('system')} ·{' '}

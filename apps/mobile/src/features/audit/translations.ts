@@ -3,7 +3,7 @@ import { defineTranslations } from '../../i18n/define-translations';
 export const auditTranslations = defineTranslations({
   fr: {
     title: 'Journal d’audit',
-    byActor: 'Actions de {{name}}',
+    byActor: 'Actions faites par {{name}}',
     bySubject: 'Actions concernant {{name}}',
     actorLink: 'Ses actions',
     subjectLink: 'Actions sur ce compte',

@@ -138,6 +138,14 @@ describe('audit log', () => {
     expect(items).toMatchObject([{ action: 'staff.invited', subject: { firstName: 'Nora' } }]);
   });
 
+  it('names the branch of an event', async () => {
+    await client.saveBranch({ params: { id: DEFAULT_BRANCH_ID }, body: DEFAULT_BRANCH_FIELDS });
+
+    const { items } = await client.listAuditEvents({ query: {} });
+
+    expect(items.map(({ resourceName }) => resourceName)).toContain('Lyon Part-Dieu');
+  });
+
   it('filters by person', async () => {
     const { items } = await client.listAuditEvents({ query: { subjectUserId: staff.id } });
 

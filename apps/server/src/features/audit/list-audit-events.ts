@@ -5,6 +5,13 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
 
+const RESOURCE_NAME_COLUMN = sql<string | null>`coalesce(
+  details ->> 'name',
+  details ->> 'title',
+  (select title from offers where offers.id = resource_id),
+  (select title from benefits where benefits.id = resource_id)
+)`.as('resourceName');
+
 export function listAuditEvents(
   database: Database,
   { actorId, subjectUserId, cursor }: AuditLogQuery,
@@ -23,6 +30,7 @@ export function listAuditEvents(
       'id',
       'action',
       'resourceId',
+      RESOURCE_NAME_COLUMN,
       'createdAt',
       selectPerson('actorId').as('actor'),
       selectPerson('subjectUserId').as('subject'),

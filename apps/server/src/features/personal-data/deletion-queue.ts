@@ -7,6 +7,7 @@ import type { Tables } from '../../database/tables';
 import { NotFoundError } from '../../http/errors';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getPurgeDate } from './get-purge-date';
+import { HAS_PAYROLL_RECORDS } from './purge-user';
 
 type RequestRow = Omit<DeletionRequest, 'dueDate'> & { timeZone: string };
 
@@ -29,9 +30,7 @@ function selectRequests(
       ),
       sumAdvanceCents('requested').as('requestedAdvanceCents'),
       sumAdvanceCents('approved').as('approvedAdvanceCents'),
-      sql<number>`(select count(*) from pay_documents where user_id = users.id and revoked_at is null)`.as(
-        'payDocumentCount',
-      ),
+      HAS_PAYROLL_RECORDS.as('hasPayrollRecords'),
     ])
     .where('branchId', 'in', staff.staffBranchIds)
     .where('deletionRequestedAt', 'is not', null)

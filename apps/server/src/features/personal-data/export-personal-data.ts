@@ -34,7 +34,7 @@ async function readUserRecords(
       .innerJoin('offers', 'offers.id', 'applications.offerId')
       .select(['applicationId', 'title as offerTitle', 'events.status', 'events.createdAt'])
       .where('userId', '=', userId)
-      .orderBy('sequenceNumber')
+      .orderBy('events.sequenceNumber')
       .execute(),
   };
   for (const [table, { exportedRows }] of Object.entries(USER_TABLE_RULES)) {

@@ -28,6 +28,9 @@ async function createEveryRecord() {
     longitude: 4.86,
   });
   await fixtures.createCv(worker, { fileName: `${MARKER}.pdf` });
+  await fixtures.submitCvForm(worker, { headline: MARKER });
+  await fixtures.createSavedOffer(worker);
+  await fixtures.createSearchAlert(worker, { keyword: MARKER });
   await fixtures.createApplication(worker, { message: MARKER, status: 'interview' });
   const { id } = await fixtures.submitDocument(worker);
   await staff.client.rejectDocument({

@@ -9,6 +9,12 @@ import { deleteFiles } from '../files/delete-files';
 import { deleteUserImportItems } from '../pay-document-imports/delete-pay-import';
 import { USER_TABLE_RULES } from './user-tables';
 
+/** A condition on `users`. Hours and advances cannot exist without an assignment. */
+export const HAS_PAYROLL_RECORDS = sql<boolean>`(
+  exists(select from assignments where user_id = users.id)
+  or exists(select from pay_documents where user_id = users.id)
+)`;
+
 async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {
   // A staff message's creation request belongs to its sender, and holds a hash of its text.
   const messageIds = transaction.selectFrom('messages').select('id').where('userId', '=', userId);
@@ -72,12 +78,11 @@ async function reduceUserRow(
   userId: string,
   purgedAt: Date,
 ): Promise<void> {
-  const payrollRecord = await transaction
-    .selectFrom('assignments')
-    .select('id')
-    .where('userId', '=', userId)
-    .unionAll(transaction.selectFrom('payDocuments').select('id').where('userId', '=', userId))
-    .executeTakeFirst();
+  const { hasPayrollRecords } = await transaction
+    .selectFrom('users')
+    .select(HAS_PAYROLL_RECORDS.as('hasPayrollRecords'))
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   await transaction
     .updateTable('users')
     .set({
@@ -91,7 +96,7 @@ async function reduceUserRow(
       consentVersion: null,
       inactivityWarnedAt: null,
       purgedAt,
-      ...(!payrollRecord && { firstName: '', lastName: '', payrollNumber: null }),
+      ...(!hasPayrollRecords && { firstName: '', lastName: '', payrollNumber: null }),
     })
     .where('id', '=', userId)
     .execute();

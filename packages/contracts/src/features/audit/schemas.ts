@@ -18,6 +18,8 @@ export const auditLogEntrySchema = object({
   actor: personSummarySchema.nullable().defined(),
   subject: personSummarySchema.nullable().defined(),
   resourceId: string().nullable().defined(),
+  /** The title of an offer or a benefit, or the name of a branch. */
+  resourceName: string().nullable().defined(),
   createdAt: string().required(),
 });
 export type AuditLogEntry = InferType<typeof auditLogEntrySchema>;

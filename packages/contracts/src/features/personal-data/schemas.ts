@@ -1,4 +1,4 @@
-import { number, object, string, type InferType } from 'yup';
+import { boolean, number, object, string, type InferType } from 'yup';
 
 import { pageQuerySchema } from '../../api/common-schemas';
 import { createEnumSchema } from '../../validation/fields';
@@ -26,6 +26,7 @@ export const deletionRequestSchema = personSummarySchema.shape({
   requestedAdvanceCents: number().integer().required(),
   /** Advances that await payment. */
   approvedAdvanceCents: number().integer().required(),
-  payDocumentCount: number().integer().required(),
+  /** True when the purge retains records. */
+  hasPayrollRecords: boolean().required(),
 });
 export type DeletionRequest = InferType<typeof deletionRequestSchema>;

@@ -100,9 +100,9 @@ export function DeletionRequestDetail({
       headerVariant={headerVariant}
     >
       {(request) => {
-        const hasRecords = request.lastName !== '';
-        const action = request.purgedAt ? (
-          <RetainedRecordsButton userId={userId} />
+        const { purgedAt, hasPayrollRecords } = request;
+        const footer = purgedAt ? (
+          hasPayrollRecords && <RetainedRecordsButton userId={userId} />
         ) : (
           <PurgeButton request={request} />
         );
@@ -111,20 +111,16 @@ export function DeletionRequestDetail({
             headerVariant={headerVariant}
             title={getPersonName(request)}
             subtitle={t('requestedOn', { date: formatDate(request.requestedAt, 'dateLong') })}
-            footer={hasRecords && action}
+            footer={footer}
           >
             <ScreenScrollView>
               <RequestBanner request={request} />
-              {hasRecords && <UnsettledSection request={request} />}
+              {hasPayrollRecords && <UnsettledSection request={request} />}
               <Section isCompact title={t('scope')}>
                 <ListCard>
                   <ListRow icon={Trash} title={t('erased')} subtitle={t('erasedItems')} />
-                  {hasRecords && (
-                    <ListRow
-                      icon={Archive}
-                      title={t('retained')}
-                      subtitle={t('retainedItems', { payDocumentCount: request.payDocumentCount })}
-                    />
+                  {hasPayrollRecords && (
+                    <ListRow icon={Archive} title={t('retained')} subtitle={t('retainedItems')} />
                   )}
                 </ListCard>
               </Section>

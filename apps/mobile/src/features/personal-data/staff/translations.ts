@@ -28,11 +28,10 @@ export const personalDataStaffTranslations = defineTranslations({
     erased: 'Effacé',
     erasedItems: 'Coordonnées, profil, CV, pièces, candidatures, messages et évaluations',
     retained: 'Conservé pour la paie',
-    retainedItems:
-      'S’il y a eu une mission : nom, matricule, missions, heures, acomptes et documents de paie ({{payDocumentCount}})',
+    retainedItems: 'Nom, matricule, missions, heures, acomptes et documents de paie',
     openPerson: 'Voir la fiche',
     purge: 'Effacer maintenant',
-    purgeTitle: 'Effacer les données de {{name}} ?',
+    purgeTitle: '{{name}} : effacer ses données ?',
     purgeMessage: 'C’est définitif : cette personne ne pourra plus annuler sa demande.',
     purgeConfirm: 'Effacer définitivement',
     export: 'Exporter les archives',
@@ -64,8 +63,7 @@ export const personalDataStaffTranslations = defineTranslations({
     erased: 'Erased',
     erasedItems: 'Contact details, profile, CV, documents, applications, messages and evaluations',
     retained: 'Kept for payroll',
-    retainedItems:
-      'If there was an assignment: name, payroll number, assignments, hours, advances and pay documents ({{payDocumentCount}})',
+    retainedItems: 'Name, payroll number, assignments, hours, advances and pay documents',
     openPerson: 'View the person',
     purge: 'Erase now',
     purgeTitle: 'Erase the data of {{name}}?',

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Column, Coverable, CoverContext, LogoTile } from '../../../design-system';
+import { Column, Coverable, CoverContext, LogoTile, useToasts } from '../../../design-system';
 import { useServices } from '../../../runtime/use-services';
 import { LockScreen } from './lock-screen';
 import { useOwnerAuthentication } from './use-owner-authentication';
@@ -13,14 +14,18 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   const { status } = useStore(store);
   const authenticateOwner = useOwnerAuthentication();
 
-  const unlockApp = useCallback(async () => {
-    if (await authenticateOwner()) store.setState({ status: 'unlocked' });
-  }, [authenticateOwner, store]);
+  const { showError } = useToasts();
+  const { mutate: unlockApp } = useMutation({
+    async mutationFn() {
+      if (await authenticateOwner()) store.setState({ status: 'unlocked' });
+    },
+    onError: showError,
+  });
 
   useEffect(() => {
     if (status !== 'locked') return;
     Keyboard.dismiss();
-    void unlockApp();
+    unlockApp();
   }, [status, unlockApp]);
 
   const covers = {
@@ -30,7 +35,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
         <LogoTile size={64} />
       </Column>
     ),
-    locked: <LockScreen onUnlock={() => void unlockApp()} />,
+    locked: <LockScreen onUnlock={() => unlockApp()} />,
   };
   return (
     <CoverContext value={covers[status]}>

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../runtime/use-services';
@@ -7,10 +6,9 @@ import { useServices } from '../../../runtime/use-services';
 export function useOwnerAuthentication(): () => Promise<boolean> {
   const { t } = useTranslation(['settings', 'common']);
   const { biometrics } = useServices();
-  const promptMessage = t('lock.prompt');
-  const cancelLabel = t('common:cancel');
-  return useCallback(
-    () => biometrics.authenticateOwner({ promptMessage, cancelLabel }),
-    [biometrics, promptMessage, cancelLabel],
-  );
+  return () =>
+    biometrics.authenticateOwner({
+      promptMessage: t('lock.prompt'),
+      cancelLabel: t('common:cancel'),
+    });
 }

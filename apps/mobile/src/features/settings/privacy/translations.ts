@@ -5,7 +5,7 @@ export const privacyTranslations = defineTranslations({
     title: 'Confidentialité',
     collected: {
       title: 'Ce que nous recueillons',
-      text: 'Vos coordonnées, votre profil, votre CV, vos pièces, vos candidatures et vos messages. En mission : vos heures, acomptes, évaluations et documents de paie. Votre position, seulement si vous la partagez.',
+      text: 'Vos coordonnées, votre profil, votre CV, vos pièces, vos candidatures, offres enregistrées, alertes et messages. En mission : vos heures, acomptes, évaluations et documents de paie. Votre position, seulement si vous la partagez.',
     },
     purpose: {
       title: 'À quoi cela sert',
@@ -30,7 +30,7 @@ export const privacyTranslations = defineTranslations({
     title: 'Privacy',
     collected: {
       title: 'What we collect',
-      text: 'Your contact details, profile, CV, documents, applications and messages. On assignment: your hours, advances, evaluations and pay documents. Your location, only if you share it.',
+      text: 'Your contact details, profile, CV, documents, applications, saved offers, alerts and messages. On assignment: your hours, advances, evaluations and pay documents. Your location, only if you share it.',
     },
     purpose: {
       title: 'What it is for',

@@ -8,6 +8,7 @@ import {
   applicationsErrorMessages,
   applicationsTranslations,
 } from '../features/applications/translations';
+import { assignmentExtensionsStaffTranslations } from '../features/assignment-extensions/staff/translations';
 import { assignmentsErrorMessages } from '../features/assignments/error-translations';
 import { assignmentsStaffTranslations } from '../features/assignments/staff/translations';
 import { assignmentsTranslations } from '../features/assignments/translations';
@@ -28,6 +29,7 @@ import { evaluationsStaffTranslations } from '../features/evaluations/staff/tran
 import { evaluationsTranslations } from '../features/evaluations/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
+import { importsTranslations } from '../features/imports/translations';
 import { messagesTranslations } from '../features/messages/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
@@ -39,6 +41,7 @@ import {
   payDocumentsErrorMessages,
   payDocumentsTranslations,
 } from '../features/pay-documents/translations';
+import { payrollExportsStaffTranslations } from '../features/payroll-exports/staff/translations';
 import { peopleErrorMessages, peopleTranslations } from '../features/people/staff/translations';
 import { personalDataErrorMessages } from '../features/personal-data/error-translations';
 import { personalDataStaffTranslations } from '../features/personal-data/staff/translations';
@@ -73,6 +76,7 @@ export const namespaces = {
   advances: advancesTranslations,
   applicationsStaff: applicationsStaffTranslations,
   applications: applicationsTranslations,
+  assignmentExtensionsStaff: assignmentExtensionsStaffTranslations,
   assignmentsStaff: assignmentsStaffTranslations,
   assignments: assignmentsTranslations,
   audit: auditTranslations,
@@ -90,6 +94,7 @@ export const namespaces = {
   evaluations: evaluationsTranslations,
   files: filesTranslations,
   home: homeTranslations,
+  imports: importsTranslations,
   messages: messagesTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
@@ -97,6 +102,7 @@ export const namespaces = {
   offers: offersTranslations,
   payImportsStaff: payImportsStaffTranslations,
   payDocuments: payDocumentsTranslations,
+  payrollExportsStaff: payrollExportsStaffTranslations,
   people: peopleTranslations,
   personalDataStaff: personalDataStaffTranslations,
   personalData: personalDataTranslations,

@@ -1,0 +1,1 @@
+export { BulkExtensionScreen as default } from '../../../features/assignment-extensions/staff/bulk-extension-screen';

@@ -1,0 +1,1 @@
+export { PayrollExportsScreen as default } from '../../../features/payroll-exports/staff/payroll-exports-screen';

@@ -1,0 +1,1 @@
+export { PayImportScreen as default } from '../../../../../features/pay-document-imports/staff/pay-import-screen';

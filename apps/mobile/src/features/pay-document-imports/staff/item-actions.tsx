@@ -1,0 +1,92 @@
+import {
+  formatFullName,
+  type PayImport,
+  type PayImportItem,
+  type PayImportItemAction,
+} from '@relais/contracts';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiMutation } from '../../../api';
+import { Button, ConfirmationSheet, useToasts } from '../../../design-system';
+import { AssignButtons } from './assign-buttons';
+import { usePayImportTexts } from './use-pay-import-texts';
+
+function listActions({
+  status,
+  errorCode,
+  canAttachToPrevious,
+}: PayImportItem): PayImportItemAction[] {
+  if (status === 'discarded') return ['restore'];
+  const actions: PayImportItemAction[] = [];
+  if (canAttachToPrevious) actions.push('attach_to_previous');
+  if (errorCode === 'duplicate_in_import') actions.push('replace_duplicates');
+  if (status === 'duplicate') actions.push('accept_duplicate');
+  return [...actions, 'discard'];
+}
+
+interface ItemActionsProps {
+  payImport: PayImport;
+  item: PayImportItem;
+  /** The item's pages are on screen, so staff may overrule the number that they carry. */
+  isViewed?: boolean;
+}
+
+/** The buttons that settle an item, for a wrapping row. */
+export function ItemActions({ payImport, item, isViewed }: ItemActionsProps): ReactElement {
+  const { t } = useTranslation('payImportsStaff');
+  const { formatSource } = usePayImportTexts();
+  const { showError } = useToasts();
+  const resolution = useApiMutation('resolvePayImportItem');
+  const [isConfirmingAttachment, setIsConfirmingAttachment] = useState(false);
+  const previousItem = payImport.items[payImport.items.indexOf(item) - 1];
+  const hasOwnNumber = !item.user && item.payrollNumbers.length > 0;
+  const actions = listActions(item).filter(
+    (action) => action !== 'attach_to_previous' || isViewed || !hasOwnNumber,
+  );
+
+  const resolveItem = (action: PayImportItemAction): Promise<void> =>
+    resolution.mutateAsync({ params: { id: payImport.id, itemId: item.id }, body: { action } });
+
+  function startAction(action: PayImportItemAction): void {
+    if (action === 'attach_to_previous') setIsConfirmingAttachment(true);
+    else resolveItem(action).catch(showError);
+  }
+
+  return (
+    <>
+      {!!item.fileId && item.status !== 'discarded' && (
+        <AssignButtons importId={payImport.id} item={item} canChangeWorker={isViewed} />
+      )}
+      {actions.map((action) => (
+        <Button
+          key={action}
+          isCompact
+          variant={action === 'discard' ? 'text' : 'tonal'}
+          label={t(`actions.${action}`)}
+          accessibilityLabel={`${t(`actions.${action}`)}, ${formatSource(item)}`}
+          isLoading={resolution.isPending && resolution.variables.body.action === action}
+          onPress={() => startAction(action)}
+        />
+      ))}
+      {previousItem && isConfirmingAttachment && (
+        <ConfirmationSheet
+          isOpen
+          isDestructive={false}
+          icon={Paperclip}
+          title={t('attachTitle')}
+          message={t('attachMessage', {
+            pages: formatSource(item),
+            name: previousItem.user
+              ? formatFullName(previousItem.user)
+              : formatSource(previousItem),
+          })}
+          confirmLabel={t('actions.attach_to_previous')}
+          onConfirm={() => resolveItem('attach_to_previous')}
+          onClose={() => setIsConfirmingAttachment(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,5 +1,6 @@
 import { formatFullName } from '@relais/contracts';
 import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiListQuery } from '../../../api';
 import {
   Avatar,
+  Button,
   EmptyState,
   IconButton,
   Row,
@@ -24,7 +26,7 @@ const SCOPES = ['current', 'past'] as const;
 type Scope = (typeof SCOPES)[number];
 
 export function StaffAssignmentListScreen(): ReactElement {
-  const { t } = useTranslation('assignmentsStaff');
+  const { t } = useTranslation(['assignmentsStaff', 'assignmentExtensionsStaff']);
   const { formatShortPeriod } = useAssignmentFormats();
   const [scope, setScope] = useState<Scope>('current');
   const assignmentsQuery = useApiListQuery('listStaffAssignments', { query: { scope } });
@@ -48,11 +50,22 @@ export function StaffAssignmentListScreen(): ReactElement {
         />
       }
       toolbar={
-        <SegmentedControl
-          options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
-          value={scope}
-          onChange={selectScope}
-        />
+        <>
+          <SegmentedControl
+            options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
+            value={scope}
+            onChange={selectScope}
+          />
+          {scope === 'current' && !!assignmentsQuery.data?.items.length && (
+            <Button
+              variant="tonal"
+              isCompact
+              icon={CalendarPlus}
+              label={t('assignmentExtensionsStaff:title')}
+              onPress={() => router.push('/staff/assignments/extend')}
+            />
+          )}
+        </>
       }
       detail={
         selectedId && (

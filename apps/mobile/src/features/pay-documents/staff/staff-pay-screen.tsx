@@ -1,6 +1,8 @@
 import { formatFullName, getPeriod } from '@relais/contracts';
 import { router } from 'expo-router';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Files from 'lucide-react-native/icons/files';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +18,7 @@ import {
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { StaffSectionScreen } from '../../../navigation/staff/staff-section-screen';
+import { UnfinishedPayImports } from '../../pay-document-imports/staff/unfinished-pay-imports';
 import { StaffPayDocumentCard } from './staff-pay-document-card';
 
 function CertificateRequests(): ReactElement | null {
@@ -46,19 +49,32 @@ function CertificateRequests(): ReactElement | null {
 }
 
 export function StaffPayScreen(): ReactElement {
-  const { t } = useTranslation('payDocuments', { keyPrefix: 'staff' });
+  const { t } = useTranslation(['payDocuments', 'payImportsStaff', 'payrollExportsStaff']);
   const header = (
     <>
       <ListCard>
         <ListRow
+          leading={<IconTile icon={Files} />}
+          title={t('payImportsStaff:title')}
+          subtitle={t('payImportsStaff:subtitle')}
+          onPress={() => router.push('/staff/pay/imports/new')}
+        />
+        <ListRow
           leading={<IconTile icon={FilePlus} />}
-          title={t('publishTitle')}
-          subtitle={t('publishSubtitle')}
+          title={t('staff.publishTitle')}
+          subtitle={t('staff.publishSubtitle')}
           onPress={() => router.push('/staff/pay/new')}
         />
+        <ListRow
+          leading={<IconTile icon={FileSpreadsheet} />}
+          title={t('payrollExportsStaff:title')}
+          subtitle={t('payrollExportsStaff:subtitle')}
+          onPress={() => router.push('/staff/pay/exports')}
+        />
       </ListCard>
+      <UnfinishedPayImports />
       <CertificateRequests />
-      <Section title={t('published')} />
+      <Section title={t('staff.published')} />
     </>
   );
   return (
@@ -70,8 +86,8 @@ export function StaffPayScreen(): ReactElement {
         emptyState={
           <EmptyState
             illustration="emptyPayslips"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
+            title={t('staff.emptyTitle')}
+            message={t('staff.emptyMessage')}
           />
         }
       />

@@ -1,4 +1,4 @@
-import { formatFullName, type PersonListItem } from '@relais/contracts';
+import { formatFullName, type PersonListItem, type PeopleQuery } from '@relais/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,16 +15,18 @@ import {
 import { usePersonDescription } from './use-person-description';
 
 interface PersonSearchProps {
+  /** Lists only the people with this role. */
+  personRole?: PeopleQuery['role'];
   onSelect: (person: PersonListItem) => void;
 }
 
-function PersonSearch({ onSelect }: PersonSearchProps): ReactElement {
+function PersonSearch({ personRole, onSelect }: PersonSearchProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const describePerson = usePersonDescription();
   const [text, setText] = useState('');
   const peopleQuery = useApiQuery(
     'listPeople',
-    { query: { query: useDebouncedValue(text) } },
+    { query: { query: useDebouncedValue(text), role: personRole } },
     { keepsPreviousData: true },
   );
   const page = peopleQuery.data;
@@ -52,6 +54,7 @@ function PersonSearch({ onSelect }: PersonSearchProps): ReactElement {
 
 export function PersonSheet({
   isOpen,
+  personRole,
   onClose,
   onSelect,
 }: PersonSearchProps & { isOpen: boolean; onClose: () => void }): ReactElement {
@@ -59,6 +62,7 @@ export function PersonSheet({
   return (
     <BottomSheet isOpen={isOpen} isFullHeight title={t('choosePerson')} onClose={onClose}>
       <PersonSearch
+        personRole={personRole}
         onSelect={(person) => {
           onClose();
           onSelect(person);

@@ -1,6 +1,8 @@
 import { formatFullName, getWeekPeriod, type PendingTimesheet } from '@relais/contracts';
+import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +19,7 @@ import { StaffTimesheetDetail } from './staff-timesheet-screen';
 import { TimesheetFlagChip } from './timesheet-flag-chip';
 
 export function HoursQueueScreen(): ReactElement {
-  const { t } = useTranslation('timeEntriesStaff');
+  const { t } = useTranslation(['timeEntriesStaff', 'timeEntryImportsStaff']);
   const { formatDuration } = useFormats();
   const { formatShortPeriod } = useAssignmentFormats();
   const timesheetsQuery = useApiListQuery('listPendingTimesheets', { query: {} });
@@ -39,15 +41,24 @@ export function HoursQueueScreen(): ReactElement {
         />
       }
       toolbar={
-        timesheets.length > 0 && (
+        <>
           <Button
-            variant="tonal"
+            variant="outline"
             isCompact
-            icon={ListChecks}
-            label={t('bulkApprove')}
-            onPress={() => setBulkTimesheets(timesheets)}
+            icon={Upload}
+            label={t('timeEntryImportsStaff:title')}
+            onPress={() => router.push('/staff/time-entries/imports/new')}
           />
-        )
+          {timesheets.length > 0 && (
+            <Button
+              variant="tonal"
+              isCompact
+              icon={ListChecks}
+              label={t('bulkApprove')}
+              onPress={() => setBulkTimesheets(timesheets)}
+            />
+          )}
+        </>
       }
       detail={
         selectedId && <StaffTimesheetDetail key={selectedId} id={selectedId} headerVariant="pane" />

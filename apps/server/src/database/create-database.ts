@@ -1,5 +1,6 @@
 import {
   CamelCasePlugin,
+  CompiledQuery,
   Kysely,
   PostgresDialect,
   type Transaction as KyselyTransaction,
@@ -37,7 +38,15 @@ export function createDatabase(config: Config, logger: Logger): Database {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool,
+      // Compiling a statement or starting parallel workers takes longer than these statements run.
+      async onCreateConnection(connection) {
+        await connection.executeQuery(
+          CompiledQuery.raw('set jit = off; set max_parallel_workers_per_gather = 0'),
+        );
+      },
+    }),
     plugins: [new CamelCasePlugin()],
   });
 }

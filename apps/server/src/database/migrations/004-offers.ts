@@ -28,8 +28,10 @@ export const offersMigration = sql`
   );
   -- A search reads search_vector and never description, which is moved out of the row first.
   alter table offers alter search_vector set storage main;
-  create index on offers (created_at, id, latitude, longitude) where status = 'open';
-  create index on offers (latitude, longitude, sector, contract_type) where status = 'open';
+  create index on offers (created_at, id, latitude, longitude, sector, contract_type)
+    where status = 'open';
+  create index on offers (latitude, longitude, sector, contract_type) include (created_at, id)
+    where status = 'open';
   create index on offers using gin (search_vector) with (fastupdate = off) where status = 'open';
   create index on offers (branch_id, status, created_at, id);
 

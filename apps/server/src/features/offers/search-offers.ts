@@ -7,12 +7,12 @@ import {
 
 import type { Database } from '../../database/create-database';
 import type { Services } from '../../services';
+import { fetchOfferPage } from './search/fetch-offer-page';
 import { resolveKeyword } from './search/resolve-keyword';
 import { resolveSearchArea } from './search/search-area';
 import {
   buildDistanceKm,
   countOffers,
-  fetchOfferPage,
   filterOffers,
   type OfferCriteria,
 } from './search/search-statement';
@@ -55,10 +55,7 @@ export async function searchOffers(
 ): Promise<OfferSearchResult> {
   const { database } = services;
   const { criteria, city, correctedKeyword } = await resolveOfferSearch(services, userId, search);
-  const [page, totalCount] = await Promise.all([
-    fetchOfferPage(database, userId, criteria, search),
-    search.cursor ? Promise.resolve(undefined) : countOffers(database, criteria),
-  ]);
-  const widerSearch = totalCount === 0 ? await findWiderSearch(database, criteria) : null;
-  return { ...page, city, radiusKm: criteria.radiusKm, correctedKeyword, totalCount, widerSearch };
+  const page = await fetchOfferPage(database, userId, criteria, search);
+  const widerSearch = page.totalCount === 0 ? await findWiderSearch(database, criteria) : null;
+  return { ...page, city, radiusKm: criteria.radiusKm, correctedKeyword, widerSearch };
 }

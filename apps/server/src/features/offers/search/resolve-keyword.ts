@@ -72,6 +72,8 @@ async function correctWord(database: Database, word: string): Promise<string> {
       lateral (select distance + levenshtein_less_equal(spelling, word, 2) as total) as edits
     where word like ${`${word.charAt(0)}%`}
       and abs(length(word) - ${word.length}) <= ${maxDistance}
+      -- Each spelling is within two edits of the typed word, so this discards no correction.
+      and levenshtein_less_equal(${word}, word, 4) <= ${maxDistance + 2}
       and edits.total <= ${maxDistance}
     order by edits.total + (title_count = 0)::integer * ${NON_TITLE_PENALTY}::real, title_count desc, word
     limit 1

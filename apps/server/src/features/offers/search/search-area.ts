@@ -37,13 +37,16 @@ export async function resolveSearchArea(
   userId: string,
   { latitude, longitude, communeCode, radiusKm }: OfferSearch,
 ): Promise<SearchArea> {
-  const defaultArea = await getDefaultSearchArea(database, userId);
-  const area = { ...defaultArea, radiusKm: radiusKm ?? defaultArea.radiusKm };
+  const resolveRadiusKm = async (): Promise<number> =>
+    radiusKm ?? (await getDefaultSearchArea(database, userId)).radiusKm;
   if (latitude !== undefined && longitude !== undefined) {
     assertFeatureEnabled(config, 'near_me_search');
-    return { ...area, origin: { latitude, longitude }, city: null };
+    return { origin: { latitude, longitude }, city: null, radiusKm: await resolveRadiusKm() };
   }
-  if (!communeCode) return area;
-  const commune = await getCommune(database, communeCode);
-  return { ...area, origin: commune, city: commune.name };
+  if (communeCode) {
+    const commune = await getCommune(database, communeCode);
+    return { origin: commune, city: commune.name, radiusKm: await resolveRadiusKm() };
+  }
+  const defaultArea = await getDefaultSearchArea(database, userId);
+  return { ...defaultArea, radiusKm: radiusKm ?? defaultArea.radiusKm };
 }

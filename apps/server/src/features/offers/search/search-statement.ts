@@ -2,20 +2,16 @@ import {
   EARTH_RADIUS_KM,
   MAX_EXACT_OFFER_COUNT,
   type ContractType,
-  type OfferSort,
   type OfferSummary,
-  type Page,
   type Position,
   type Sector,
 } from '@relais/contracts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../../../database/create-database';
-import { fetchPage } from '../../../database/fetch-page';
 import type { Tables } from '../../../database/tables';
 import { OFFER_TERMS_COLUMNS } from '../offer-columns';
 
-const PAGE_SIZE = 20;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface OfferCriteria {
@@ -61,32 +57,25 @@ export function filterOffers(
     .$if(contractTypes.length > 0, (query) => query.where('contractType', 'in', contractTypes));
 }
 
+export function selectSummaryColumns(
+  offers: SelectQueryBuilder<Tables, 'offers', object>,
+  userId: string,
+  origin: Position,
+): SelectQueryBuilder<Tables, 'offers', OfferSummary> {
+  return offers.select([
+    ...OFFER_TERMS_COLUMNS,
+    'createdAt',
+    sql<number>`round(${buildDistanceKm(origin)})`.as('distanceKm'),
+    buildHasApplied(userId).as('hasApplied'),
+  ]);
+}
+
 export function selectOfferSummaries(
   database: Database,
   userId: string,
   criteria: OfferCriteria,
 ): SelectQueryBuilder<Tables, 'offers', OfferSummary> {
-  return filterOffers(database, criteria).select([
-    ...OFFER_TERMS_COLUMNS,
-    'createdAt',
-    sql<number>`round(${buildDistanceKm(criteria.origin)})`.as('distanceKm'),
-    buildHasApplied(userId).as('hasApplied'),
-  ]);
-}
-
-export function fetchOfferPage(
-  database: Database,
-  userId: string,
-  criteria: OfferCriteria,
-  { sort, cursor }: { sort?: OfferSort; cursor?: string },
-): Promise<Page<OfferSummary>> {
-  const isByDistance = sort === 'distance';
-  return fetchPage(selectOfferSummaries(database, userId, criteria), {
-    cursor,
-    pageSize: PAGE_SIZE,
-    sortKeys: [isByDistance ? buildDistanceKm(criteria.origin) : 'createdAt', 'id'],
-    direction: isByDistance ? 'asc' : 'desc',
-  });
+  return selectSummaryColumns(filterOffers(database, criteria), userId, criteria.origin);
 }
 
 /** Stops at MAX_EXACT_OFFER_COUNT + 1. */

@@ -31,6 +31,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   return {
     name: brand.name,
     slug: brand.urlScheme,
@@ -91,8 +92,12 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         { icon: `${assetDirectory}/notification-icon.png`, color: brand.color },
       ],
       'expo-local-authentication',
+      ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
-    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+    extra: {
+      eas: { projectId: process.env.EAS_PROJECT_ID },
+      hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey),
+    },
   };
 }
 

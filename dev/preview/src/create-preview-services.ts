@@ -1,5 +1,6 @@
 import packageJson from '../../../apps/mobile/package.json';
 import { systemClock } from '../../../apps/mobile/src/device/system-clock';
+import { SchematicMap } from '../../../apps/mobile/src/features/map/schematic-map';
 import type {
   AppServices,
   Connectivity,
@@ -76,6 +77,8 @@ export function createPreviewServices(): AppServices {
     },
     DateTimePicker: PreviewDateTimePicker,
     PdfView: PreviewPdfView,
+    // The preview works without internet access, so it has no tiles.
+    MapView: SchematicMap,
     WelcomeFooter: DemoAccountPicker,
   };
 }

@@ -3,6 +3,7 @@ export * from './controls/category-tabs';
 export * from './controls/checkbox';
 export * from './controls/filter-chip';
 export * from './controls/icon-button';
+export * from './controls/period-stepper';
 export * from './controls/radius-slider';
 export * from './controls/segmented-control';
 export * from './controls/star-rating';

@@ -17,6 +17,7 @@ import { imageEditor } from './image-editor';
 import { links } from './links';
 import { createLocalStore } from './local-store';
 import { location } from './location';
+import { DeviceMapView, isMapAvailable } from './map-view';
 import { DevicePdfView } from './pdf-view';
 import { photoPicker } from './photo-picker';
 import { createPushService } from './push';
@@ -54,5 +55,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     push: createPushService(),
     DateTimePicker: DeviceDateTimePicker,
     PdfView: DevicePdfView,
+    MapView: isMapAvailable ? DeviceMapView : null,
   };
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { CameraService, ImageEditor, PhotoPicker } from './capture-services';
 import type { FilePicker, FileStore, PdfViewProps, Sharing } from './file-services';
+import type { MapViewProps } from './map-view';
 import type { PushService } from './push-service';
 
 export interface Clock {
@@ -83,6 +84,8 @@ export interface AppServices {
   push: PushService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
+  /** Null in an Android build without a Google Maps API key. */
+  MapView: ComponentType<MapViewProps> | null;
   /** Extra content under the actions of the Welcome screen. */
   WelcomeFooter?: ComponentType;
 }

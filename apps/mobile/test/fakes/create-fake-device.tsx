@@ -5,6 +5,7 @@ import { Text, TextInput } from 'react-native';
 
 import { createFakeCamera, createFakeImageEditor } from './fake-capture-services';
 import { FakeFileStore } from './fake-file-store';
+import { FakeMapView } from './fake-map-view';
 import { FakeNetwork } from './fake-network';
 import { createFakePush } from './fake-push';
 
@@ -97,6 +98,7 @@ export function createFakeDevice(overrides = {}) {
       openSystemSettings: jest.fn(async () => undefined),
     },
     DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
     // Shows the signature of the file that it was given: `%PDF` for a PDF.
     PdfView: ({ uri }) => <Text>{fileStore.contents.get(uri)?.subarray(0, 4).toString()}</Text>,
     ...overrides,

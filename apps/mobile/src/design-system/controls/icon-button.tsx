@@ -13,6 +13,7 @@ interface IconButtonProps extends Pick<
   'label' | 'onPress' | 'variant' | 'isDisabled' | 'isLoading'
 > {
   icon: IconComponent;
+  isFilled?: boolean;
   size?: number;
   badgeCount?: number;
 }
@@ -24,6 +25,7 @@ export function IconButton({
   variant = 'surface',
   size = MIN_TARGET_SIZE,
   badgeCount = 0,
+  isFilled,
   isDisabled,
   isLoading,
 }: IconButtonProps): ReactElement {
@@ -43,7 +45,7 @@ export function IconButton({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        <Icon icon={icon} color={foreground} />
+        <Icon icon={icon} color={foreground} isFilled={isFilled} />
       )}
       <Badge
         count={badgeCount}

@@ -6,25 +6,38 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../overlays/confirmation-sheet';
 
+export function DiscardChangesSheet(props: {
+  isOpen: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('common', { keyPrefix: 'unsavedChanges' });
+  return (
+    <ConfirmationSheet
+      {...props}
+      icon={PencilOff}
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      cancelLabel={t('cancel')}
+    />
+  );
+}
+
 /** Asks before the back button, the back gesture or a link removes a screen with unsaved input. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
 }: {
   hasUnsavedChanges: boolean;
 }): ReactElement {
-  const { t } = useTranslation('common', { keyPrefix: 'unsavedChanges' });
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setPendingAction(data.action));
 
   return (
-    <ConfirmationSheet
+    <DiscardChangesSheet
       isOpen={pendingAction !== null}
-      icon={PencilOff}
-      title={t('title')}
-      message={t('message')}
-      confirmLabel={t('confirm')}
-      cancelLabel={t('cancel')}
+
       onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(null)}
     />

@@ -12,13 +12,24 @@ interface IconProps {
   icon: IconComponent;
   color?: ColorName;
   size?: number;
+  isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+  isFilled,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={size <= 16 ? 2.25 : 2} />
+      <Glyph
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        size={size}
+        strokeWidth={size <= 16 ? 2.25 : 2}
+      />
     </View>
   );
 }

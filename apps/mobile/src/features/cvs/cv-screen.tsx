@@ -1,7 +1,8 @@
 import { CONTENT_TYPES } from '@relais/contracts';
 import { useMutation } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ import { navigateBack } from '../../navigation/navigate-back';
 import { useQueuedItems } from '../../offline/use-upload-queue';
 import { useServices } from '../../runtime/use-services';
 import { usePageCapture } from '../capture/use-page-capture';
+import { CvBuilderLink } from '../cv-builder/cv-builder-link';
 import { CvCapture } from './cv-capture';
 import { CvThumbnail } from './cv-thumbnail';
 import { CurrentCvCard, PreviousCvs } from './cv-versions';
@@ -43,11 +45,11 @@ function useReturnToOffer(canApply: boolean): void {
   }, [canApply, isFocused]);
 }
 
-function MissingCvCard({ isApplying }: { isApplying: boolean }): ReactElement {
-  const { t } = useTranslation('cvs');
+function MissingCvCard({ offerId }: { offerId?: string }): ReactElement {
+  const { t } = useTranslation(['cvs', 'cvBuilder']);
   return (
-    <HeroCard style={{ alignItems: 'center', paddingVertical: 32 }}>
-      <CvThumbnail width={132} />
+    <HeroCard style={{ alignItems: 'center', paddingVertical: 24 }}>
+      <CvThumbnail width={104} />
       <Text
         role="heading"
         variant="titleMedium"
@@ -58,8 +60,14 @@ function MissingCvCard({ isApplying }: { isApplying: boolean }): ReactElement {
         {t('emptyTitle')}
       </Text>
       <Text color="onBrandSecondary" align="center">
-        {t(isApplying ? 'requiredMessage' : 'emptyMessage')}
+        {t(offerId ? 'requiredMessage' : 'emptyMessage')}
       </Text>
+      <Button
+        variant="accent"
+        icon={FilePenLine}
+        label={t('cvBuilder:create')}
+        onPress={() => router.push({ pathname: '/cv-builder', params: { offerId } })}
+      />
     </HeroCard>
   );
 }
@@ -119,9 +127,10 @@ export function CvScreen(): ReactElement {
             skeleton={<ListSkeleton heroHeight={208} rowCount={3} />}
           />
         )}
-        {cvsQuery.data && !currentCv && <MissingCvCard isApplying={!!offerId} />}
+        {cvsQuery.data && !currentCv && <MissingCvCard offerId={offerId} />}
         {currentCv && <CurrentCvCard cv={currentCv} />}
         {currentCv && <Text color="textSecondary">{t('usage')}</Text>}
+        {currentCv && <CvBuilderLink />}
         {previousCvs.length > 0 && <PreviousCvs cvs={previousCvs} />}
         <IconText text={t('formats')} />
       </ScreenScrollView>

@@ -15,7 +15,8 @@ export const cvsTranslations = defineTranslations({
     photographPages: 'Photographier les pages',
     photographedCv: 'CV photographié',
     emptyTitle: 'Ajoutez votre CV',
-    emptyMessage: 'Importez-le une fois : il sera joint à chacune de vos candidatures.',
+    emptyMessage:
+      'Créez-le ici ou importez le vôtre : il sera joint à chacune de vos candidatures.',
     requiredMessage: 'Il vous faut un CV pour postuler. Vous reviendrez à l’offre juste après.',
     saved: 'CV enregistré. Vous pouvez postuler.',
   },
@@ -33,7 +34,8 @@ export const cvsTranslations = defineTranslations({
     photographPages: 'Photograph the pages',
     photographedCv: 'Photographed CV',
     emptyTitle: 'Add your CV',
-    emptyMessage: 'Import it once: it will be attached to each of your applications.',
+    emptyMessage:
+      'Create it here or import your own: it will be attached to each of your applications.',
     requiredMessage: 'You need a CV to apply. You will return to the offer right after.',
     saved: 'CV saved. You can now apply.',
   },

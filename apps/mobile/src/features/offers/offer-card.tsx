@@ -1,4 +1,4 @@
-import type { OfferSummary } from '@relais/contracts';
+import type { OfferStatus, OfferSummary } from '@relais/contracts';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { router } from 'expo-router';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
@@ -6,7 +6,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -20,6 +20,7 @@ import {
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useServices } from '../../runtime/use-services';
+import { SaveOfferButton } from '../saved-offers/save-offer-button';
 import { OfferHeading } from './offer-heading';
 import { useOfferTexts } from './use-offer-texts';
 
@@ -27,7 +28,8 @@ export const OFFER_CAROUSEL_CARD_WIDTH = 316;
 const NEW_OFFER_AGE_HOURS = 48;
 
 interface OfferCardProps {
-  offer: OfferSummary;
+  /** A search result has no `status`: it is open. */
+  offer: OfferSummary & { status?: OfferStatus };
   /** `carousel` has a fixed width and shows its facts as chips. */
   variant?: 'list' | 'carousel';
 }
@@ -35,15 +37,13 @@ interface OfferCardProps {
 function OfferChip({ offer }: OfferCardProps): ReactElement | null {
   const { t } = useTranslation('offers');
   const { clock } = useServices();
+  if (offer.status === 'closed') return <StatusChip tone="warning" label={t('closed')} />;
   if (offer.hasApplied) return <StatusChip tone="success" label={t('applied')} />;
   const isNew = differenceInHours(clock.getCurrentTime(), offer.createdAt) < NEW_OFFER_AGE_HOURS;
   return isNew ? <StatusChip tone="accent" label={t('new')} /> : null;
 }
 
-export const OfferCard = memo(function OfferCard({
-  offer,
-  variant = 'list',
-}: OfferCardProps): ReactElement {
+function OfferLink({ offer, variant }: OfferCardProps): ReactElement {
   const { t } = useTranslation(['offers', 'common']);
   const { formatDuration } = useFormats();
   const { formatPay, formatStart } = useOfferTexts();
@@ -57,12 +57,14 @@ export const OfferCard = memo(function OfferCard({
       onPress={() => router.push(`/offers/${offer.id}`)}
       style={isCarousel && styles.carousel}
     >
-      <OfferHeading
-        offer={offer}
-        subtitle={
-          distanceKm > 0 ? `${city} · ${t('common:kilometers', { distance: distanceKm })}` : city
-        }
-      />
+      <View style={styles.heading}>
+        <OfferHeading
+          offer={offer}
+          subtitle={
+            distanceKm > 0 ? `${city} · ${t('common:kilometers', { distance: distanceKm })}` : city
+          }
+        />
+      </View>
       <Row gap={6} justify="space-between" isWrapping>
         <Text variant={offer.payMinCents === null ? 'titleSmall' : 'titleMedium'}>
           {formatPay(offer)}
@@ -87,7 +89,23 @@ export const OfferCard = memo(function OfferCard({
       )}
     </Card>
   );
+}
+
+// A pressable card cannot contain another control, so the heart is a sibling drawn over it.
+export const OfferCard = memo(function OfferCard(props: OfferCardProps): ReactElement {
+  return (
+    <View>
+      <OfferLink {...props} />
+      <View style={styles.saveButton}>
+        <SaveOfferButton offerId={props.offer.id} variant="text" />
+      </View>
+    </View>
+  );
 });
+
+export function renderOfferCard({ item }: { item: OfferCardProps['offer'] }): ReactElement {
+  return <OfferCard offer={item} />;
+}
 
 export function OfferListSkeleton(): ReactElement {
   return (
@@ -108,6 +126,8 @@ export function OfferListSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  carousel: { width: OFFER_CAROUSEL_CARD_WIDTH, justifyContent: 'space-between' },
+  heading: { paddingRight: 32 },
+  saveButton: { position: 'absolute', top: 6, right: 4 },
+  carousel: { width: OFFER_CAROUSEL_CARD_WIDTH, flexGrow: 1, justifyContent: 'space-between' },
   facts: { columnGap: 16, rowGap: 4 },
 });

@@ -22,6 +22,7 @@ import { useServices } from '../../runtime/use-services';
 import { ApplicationSentScreen } from '../applications/application-sent-screen';
 import { ApplyActions } from '../applications/apply-actions';
 import { useOpeningStatus } from '../branches/use-opening-status';
+import { SaveOfferButton } from '../saved-offers/save-offer-button';
 import { OfferDetails } from './offer-details';
 import { formatWorkplace } from './use-offer-texts';
 
@@ -87,7 +88,14 @@ export function OfferScreen(): ReactElement {
   return (
     <Screen
       title={t('detail.title')}
-      actions={offer?.status === 'open' && <ShareOfferButton offer={offer} />}
+      actions={
+        offer && (
+          <>
+            <SaveOfferButton offerId={offer.id} variant="surface" />
+            {offer.status === 'open' && <ShareOfferButton offer={offer} />}
+          </>
+        )
+      }
       footer={offer && <ApplyActions offer={offer} onApplied={setSentApplicationId} />}
     >
       <QueryView query={offerQuery} skeleton={<OfferSkeleton />} gap={16}>

@@ -17,6 +17,7 @@ export const offersTranslations = defineTranslations({
     startsNow: 'Dès que possible',
     new: 'Nouveau',
     applied: 'Déjà postulé',
+    closed: 'Clôturée',
     filters: {
       title: 'Filtres',
       sector: 'Secteur',
@@ -47,6 +48,7 @@ export const offersTranslations = defineTranslations({
       noMatchMessage: 'Essayez un autre métier, une autre ville ou moins de filtres.',
       edit: 'Modifier ma recherche',
       reset: 'Effacer ma recherche',
+      createAlert: 'M’alerter des nouvelles offres',
     },
     detail: {
       title: 'Détail de l’offre',
@@ -79,6 +81,7 @@ export const offersTranslations = defineTranslations({
     startsNow: 'As soon as possible',
     new: 'New',
     applied: 'Applied',
+    closed: 'Closed',
     filters: {
       title: 'Filters',
       sector: 'Sector',
@@ -108,6 +111,7 @@ export const offersTranslations = defineTranslations({
       noMatchMessage: 'Try another job, another city or fewer filters.',
       edit: 'Edit my search',
       reset: 'Clear my search',
+      createAlert: 'Alert me to new offers',
     },
     detail: {
       title: 'Offer details',

@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { MonthlySummaryLink } from '../monthly-summary/monthly-summary-link';
 import { DownloadAllButton } from './download-all-button';
 import { LatestPayCard } from './latest-pay-card';
 
@@ -67,7 +68,12 @@ export function PayslipsTab(): ReactElement {
   return (
     <QueryList
       query={{ ...payslipsQuery, data: payslips && { items: groupByYear(payslips) } }}
-      header={<LatestPayCard payslips={payslips ?? []} />}
+      header={
+        <>
+          <LatestPayCard payslips={payslips ?? []} />
+          <MonthlySummaryLink />
+        </>
+      }
       renderItem={({ item }) => (
         <Section title={t('yourPayslips')} accessory={item.id}>
           <ListCard>

@@ -8,6 +8,7 @@ import { usePushPermission } from './use-push-permission';
 /** Like every queued write, these requests lead to an answer that a push reports. */
 const ANSWERED_ROUTE_NAMES: unknown[] = [
   'createApplication',
+  'createSearchAlert',
   'requestAdvance',
 ] satisfies RouteName[];
 

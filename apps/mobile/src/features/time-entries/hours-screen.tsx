@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
 import { Banner, Button, Screen } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { MonthlySummaryLink } from '../monthly-summary/monthly-summary-link';
 import type { ShiftDraft } from './shift-sheet';
 import { TimeEntrySheet } from './time-entry-sheet';
 import { TimesheetView } from './timesheet-view';
@@ -54,6 +55,7 @@ export function HoursScreen(): ReactElement {
           <>
             <WeekCard timesheet={timesheet} onOpenDraft={setDraft} />
             <AvailableAdvanceLink weekStart={timesheet.weekStart} />
+            <MonthlySummaryLink />
             {draft && (
               <TimeEntrySheet draft={draft} timesheet={timesheet} onClose={() => setDraft(null)} />
             )}

@@ -6,20 +6,10 @@ import {
   isCountedTimeEntry,
   type Timesheet,
 } from '@relais/contracts';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Column,
-  HeroCard,
-  IconButton,
-  MIN_TARGET_SIZE,
-  ProgressBar,
-  Row,
-  Text,
-} from '../../design-system';
+import { Column, HeroCard, PeriodStepper, ProgressBar, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useAssignmentFormats } from '../assignments/use-assignment-formats';
 import type { WeekNavigation } from './use-week-navigation';
@@ -72,27 +62,13 @@ export function WeekHero({
   const { formatWeek } = useAssignmentFormats();
   return (
     <HeroCard>
-      <Row gap={4} style={{ margin: -8, marginBottom: -4 }}>
-        <IconButton
-          variant="onBrand"
-          icon={ChevronLeft}
-          label={t('previousWeek')}
-          onPress={() => onChangeWeek(addCalendarDays(weekStart, -7))}
-        />
-        <Text role="heading" variant="bodyStrong" color="onBrand" align="center" isFlexible>
-          {formatWeek(weekStart)}
-        </Text>
-        <Column style={{ width: MIN_TARGET_SIZE }}>
-          {weekStart < getWeekStart(today) && (
-            <IconButton
-              variant="onBrand"
-              icon={ChevronRight}
-              label={t('nextWeek')}
-              onPress={() => onChangeWeek(addCalendarDays(weekStart, 7))}
-            />
-          )}
-        </Column>
-      </Row>
+      <PeriodStepper
+        title={formatWeek(weekStart)}
+        previousLabel={t('previousWeek')}
+        nextLabel={t('nextWeek')}
+        hasNext={weekStart < getWeekStart(today)}
+        onStep={(offset) => onChangeWeek(addCalendarDays(weekStart, 7 * offset))}
+      />
       {timesheet && <WeekTotals timesheet={timesheet} />}
     </HeroCard>
   );

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, SCREEN_MARGIN, type IconComponent } from '../../../design-system';
 import type { FilterScope } from './filter-sheet';
-import { useSearchArea, type OfferFilters } from './use-offer-search';
+import { useSearchAreaLabel, type OfferFilters } from './use-offer-search';
 
 interface FilterChipsProps {
   filters: OfferFilters;
@@ -15,17 +15,15 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filters, onPress }: FilterChipsProps): ReactElement {
-  const { t } = useTranslation(['offers', 'sectors', 'common']);
-  const { originName, radiusKm } = useSearchArea(filters);
+  const { t } = useTranslation(['offers', 'sectors']);
+  const areaLabel = useSearchAreaLabel(filters);
   const sectorNames = filters.sectors.map((sector) => t(`sectors:${sector}`));
   const chips: { scope: Exclude<FilterScope, 'all'>; valueText?: string; icon?: IconComponent }[] =
     [
       {
         scope: 'area',
         icon: filters.position ? LocateFixed : MapPin,
-        valueText: [originName, radiusKm && t('common:kilometers', { distance: radiusKm })]
-          .filter(Boolean)
-          .join(' · '),
+        valueText: areaLabel,
       },
       {
         scope: 'contract',

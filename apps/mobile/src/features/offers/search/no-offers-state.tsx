@@ -1,4 +1,5 @@
 import type { OfferSearchResult } from '@relais/contracts';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ interface NoOffersStateProps {
   onWiden: (radiusKm: number) => void;
   onEdit: () => void;
   onReset: () => void;
+  onCreateAlert?: () => void;
 }
 
 export function NoOffersState({
@@ -17,9 +19,13 @@ export function NoOffersState({
   onWiden,
   onEdit,
   onReset,
+  onCreateAlert,
 }: NoOffersStateProps): ReactElement {
   const { t } = useTranslation('offers', { keyPrefix: 'empty' });
   const { getCountValues } = useOfferTexts();
+  const alertButton = onCreateAlert && (
+    <Button variant="tonal" icon={BellPlus} label={t('createAlert')} onPress={onCreateAlert} />
+  );
 
   if (!result?.widerSearch) {
     return (
@@ -29,6 +35,7 @@ export function NoOffersState({
         message={t('noMatchMessage')}
       >
         <Button label={t('edit')} onPress={onEdit} />
+        {alertButton}
         <Button variant="text" label={t('reset')} onPress={onReset} />
       </EmptyState>
     );
@@ -42,6 +49,7 @@ export function NoOffersState({
       message={t('wider', { ...getCountValues(offerCount), radiusKm })}
     >
       <Button label={t('widen', { radiusKm })} onPress={() => onWiden(radiusKm)} />
+      {alertButton}
       <Button variant="text" label={t('edit')} onPress={onEdit} />
     </EmptyState>
   );

@@ -1,5 +1,6 @@
 import type { OfferSearchResult } from '@relais/contracts';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,18 +13,26 @@ export function ResultSummary({
   result,
   filters,
   onChange,
-}: OfferFiltersProps & { result: OfferSearchResult }): ReactElement {
-  const { t } = useTranslation('offers');
+  onCreateAlert,
+}: OfferFiltersProps & { result: OfferSearchResult; onCreateAlert?: () => void }): ReactElement {
+  const { t } = useTranslation(['offers', 'searchAlerts']);
   const { getCountValues } = useOfferTexts();
   const { totalCount = 0, correctedKeyword } = result;
   const sortName = t(`sorts.${filters.sort}`);
   return (
     <Column gap={8} style={{ paddingTop: 6 }}>
       {totalCount > 0 && (
-        <Row gap={8} justify="space-between" isWrapping>
-          <Text role="heading" variant="bodyStrong">
+        <Row gap={16} isWrapping>
+          <Text role="heading" variant="bodyStrong" style={{ flexGrow: 1 }}>
             {t('count', getCountValues(totalCount))}
           </Text>
+          {onCreateAlert && (
+            <TextLink
+              icon={BellPlus}
+              label={t('searchAlerts:createShort')}
+              onPress={onCreateAlert}
+            />
+          )}
           <TextLink
             icon={ArrowDownUp}
             label={sortName}

@@ -1,6 +1,7 @@
 import type {
   Commune,
   ContractType,
+  OfferSearch,
   OfferSearchResult,
   OfferSort,
   Position,
@@ -19,6 +20,11 @@ export interface OfferFilters {
   position?: Position;
   radiusKm?: number;
   sort: OfferSort;
+}
+
+export interface OfferSearchState {
+  keyword: string;
+  filters: OfferFilters;
 }
 
 export interface OfferFiltersProps {
@@ -44,24 +50,28 @@ export function countActiveFilters({
   ).length;
 }
 
-/** Only a search without keyword or filter is saved for offline reading. */
-export function useOfferSearch(
+export function buildSearchQuery(
   keyword: string,
-  filters: OfferFilters,
-): UseInfiniteQueryResult<OfferSearchResult> {
-  const { sectors, contractTypes, commune, position, radiusKm, sort } = filters;
-  const query = {
-    keyword,
+  { sectors, contractTypes, commune, position, radiusKm }: OfferFilters,
+): OfferSearch {
+  return {
+    keyword: keyword || undefined,
     sector: sectors,
     contractType: contractTypes,
     communeCode: commune?.code,
     ...position,
     radiusKm,
-    sort,
   };
+}
+
+/** Only a search without keyword or filter is saved for offline reading. */
+export function useOfferSearch(
+  keyword: string,
+  filters: OfferFilters,
+): UseInfiniteQueryResult<OfferSearchResult> {
   return useApiListQuery(
     'searchOffers',
-    { query },
+    { query: { ...buildSearchQuery(keyword, filters), sort: filters.sort } },
     { isTransient: keyword !== '' || countActiveFilters(filters) > 0 },
   );
 }
@@ -79,4 +89,13 @@ export function useSearchArea({ commune, position, radiusKm }: OfferFilters): {
       : (commune?.name ?? defaultResult?.city ?? undefined),
     radiusKm: radiusKm ?? defaultResult?.radiusKm,
   };
+}
+
+/** `Lyon · 25 km`; empty until the defaults have loaded. */
+export function useSearchAreaLabel(filters: OfferFilters): string {
+  const { t } = useTranslation();
+  const { originName, radiusKm } = useSearchArea(filters);
+  return [originName, radiusKm && t('kilometers', { distance: radiusKm })]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,0 +1,1 @@
+export { MonthlySummaryScreen as default } from '../../../features/monthly-summary/monthly-summary-screen';

@@ -1,0 +1,1 @@
+export { CvBuilderScreen as default } from '../../features/cv-builder/cv-builder-screen';

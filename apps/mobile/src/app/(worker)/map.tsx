@@ -1,0 +1,1 @@
+export { OfferMapScreen as default } from '../../features/map/offer-map-screen';

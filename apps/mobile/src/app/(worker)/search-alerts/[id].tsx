@@ -1,0 +1,1 @@
+export { SearchAlertScreen as default } from '../../../features/search-alerts/search-alert-screen';

@@ -1,0 +1,82 @@
+import type { MapLocation, OfferMap } from '@relais/contracts';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, useTheme } from '../../design-system';
+import { useIsOnline } from '../../offline/use-is-online';
+import { useServices } from '../../runtime/use-services';
+import type { Size } from '../../services/capture-services';
+import type { MapMarker, MapRegion, MapViewProps } from '../../services/map-view';
+import { ClusterMarker } from './cluster-marker';
+import { clusterPositions, fitRegion, type Cluster } from './map-geometry';
+import { SchematicMap } from './schematic-map';
+import { useClusterTexts } from './use-cluster-texts';
+
+const MAP_HEIGHT_FRACTION = 0.46;
+
+interface ClusterMapProps {
+  offerMap: OfferMap;
+  selectedId: string | undefined;
+  onSelect: (cluster: Cluster<MapLocation>) => void;
+}
+
+function useMapSize(): Size {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return {
+    width: Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH),
+    height: Math.round(height * MAP_HEIGHT_FRACTION),
+  };
+}
+
+function MarkerLayer({
+  MapView,
+  offerMap: { origin, communes, branches },
+  selectedId,
+  onSelect,
+}: ClusterMapProps & { MapView: ComponentType<MapViewProps> }): ReactElement {
+  const { colorScheme } = useTheme();
+  const { formatName, formatOfferCount } = useClusterTexts();
+  const size = useMapSize();
+  const initialRegion = fitRegion(origin, communes, size);
+  const [region = initialRegion, setRegion] = useState<MapRegion>();
+
+  function buildMarker(cluster: Cluster<MapLocation>): MapMarker {
+    const [{ id, kind, latitude, longitude }] = cluster;
+    const name = formatName(cluster);
+    return {
+      id,
+      position: { latitude, longitude },
+      accessibilityLabel: kind === 'branch' ? name : `${name}, ${formatOfferCount(cluster)}`,
+      content: (
+        <ClusterMarker
+          cluster={cluster}
+          isSelected={cluster.some((location) => location.id === selectedId)}
+        />
+      ),
+      onPress: () => onSelect(cluster),
+    };
+  }
+
+  return (
+    <MapView
+      size={size}
+      initialRegion={initialRegion}
+      markers={clusterPositions([...communes, ...branches], region, size).map(buildMarker)}
+      colorScheme={colorScheme}
+      onRegionChange={setRegion}
+    />
+  );
+}
+
+export function ClusterMap(props: ClusterMapProps): ReactElement {
+  const { MapView } = useServices();
+  const isOnline = useIsOnline();
+  // The keys discard the panned region when the kind of map changes.
+  return MapView && isOnline ? (
+    <MarkerLayer key="tiles" MapView={MapView} {...props} />
+  ) : (
+    <MarkerLayer key="schematic" MapView={SchematicMap} {...props} />
+  );
+}

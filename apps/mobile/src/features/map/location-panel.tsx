@@ -1,0 +1,135 @@
+import type { MapLocation, OfferMap, OfferSearch } from '@relais/contracts';
+import { FlashList } from '@shopify/flash-list';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiListQuery } from '../../api';
+import {
+  Banner,
+  Column,
+  Divider,
+  IconTile,
+  ListRow,
+  QueryList,
+  SCREEN_CONTENT_STYLE,
+  SCREEN_MARGIN,
+  Section,
+  StatusChip,
+  TextLink,
+} from '../../design-system';
+import { navigateBack } from '../../navigation/navigate-back';
+import { OfferListSkeleton, renderOfferCard } from '../offers/offer-card';
+import type { Cluster } from './map-geometry';
+import { useClusterTexts } from './use-cluster-texts';
+
+interface LocationPanelProps {
+  offerMap: OfferMap;
+  search: OfferSearch;
+  selection: Cluster<MapLocation> | undefined;
+  onSelect: (selection: Cluster<MapLocation> | undefined) => void;
+}
+
+function NoOffersBanner(): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <Banner
+      tone="info"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      onPress={navigateBack}
+    />
+  );
+}
+
+function LocationRow({
+  location,
+  onPress,
+}: {
+  location: MapLocation;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('map');
+  const { formatName, formatOfferCount } = useClusterTexts();
+  const { kind, distanceKm } = location;
+  return (
+    <ListRow
+      title={formatName([location])}
+      subtitle={distanceKm > 0 ? t('distance', { distanceKm }) : t('center')}
+      leading={
+        kind === 'branch' ? (
+          <IconTile icon={Store} tone="accent" size="small" />
+        ) : (
+          <IconTile icon={MapPin} size="small" />
+        )
+      }
+      trailing={
+        kind === 'commune' && <StatusChip tone="brand" label={formatOfferCount([location])} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function CommuneOffers({ code, search }: { code: string; search: OfferSearch }): ReactElement {
+  const offersQuery = useApiListQuery(
+    'listCommuneOffers',
+    { params: { code }, query: search },
+    { isTransient: true },
+  );
+  return (
+    <QueryList
+      query={offersQuery}
+      renderItem={renderOfferCard}
+      skeleton={<OfferListSkeleton />}
+      emptyState={<NoOffersBanner />}
+    />
+  );
+}
+
+/** Lists every location, the locations of the selected marker, or the offers of one commune. */
+export function LocationPanel({
+  offerMap: { communes, branches },
+  search,
+  selection,
+  onSelect,
+}: LocationPanelProps): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
+  const { formatName, formatOfferCount } = useClusterTexts();
+  // The nearest branch leads the list; the others must not push the offers out of sight.
+  const allLocations = [...branches.slice(0, 1), ...communes, ...branches.slice(1)];
+  return (
+    <>
+      <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 6 }}>
+        {selection && (
+          <Section
+            title={formatName(selection)}
+            accessory={<TextLink label={t('common:seeAll')} onPress={() => onSelect(undefined)} />}
+          />
+        )}
+        {!selection && communes.length > 0 && (
+          <Section
+            title={formatOfferCount(communes)}
+            accessory={t('cityCount', { count: communes.length })}
+          />
+        )}
+        {!selection && communes.length === 0 && <NoOffersBanner />}
+      </Column>
+      {selection?.length === 1 ? (
+        <CommuneOffers key={selection[0].id} code={selection[0].id} search={search} />
+      ) : (
+        <FlashList
+          key={selection?.[0].id}
+          data={selection ?? allLocations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <LocationRow location={item} onPress={() => onSelect([item])} />
+          )}
+          ItemSeparatorComponent={Divider}
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+        />
+      )}
+    </>
+  );
+}

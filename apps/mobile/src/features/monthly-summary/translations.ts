@@ -1,0 +1,46 @@
+import { defineTranslations } from '../../i18n/define-translations';
+
+export const monthlySummaryTranslations = defineTranslations({
+  fr: {
+    title: 'Récapitulatif du mois',
+    subtitle: 'Actualisation France Travail',
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    hours: 'Heures travaillées',
+    grossPay: 'Salaire brut estimé',
+    basePay: 'Brut de base',
+    hoursAtRate: 'Heures à {{rate}}',
+    currentMonth: 'Mois en cours : ces chiffres peuvent encore évoluer.',
+    estimateTitle: 'C’est une estimation',
+    estimateMessage:
+      'Hors primes, majorations et indemnités de fin de mission et de congés payés. Votre bulletin de paie fait foi.',
+    unapprovedTotal: 'Dont {{duration}} en attente de validation',
+    unapprovedTitle: 'En attente de validation',
+    byAssignment: 'Par mission',
+    openFranceTravail: 'Ouvrir France Travail',
+    emptyTitle: 'Aucune heure pour ce mois',
+    emptyMessage: 'Vos heures apparaissent ici dès leur saisie, sans attendre le bulletin.',
+    seeHours: 'Voir mes heures',
+  },
+  en: {
+    title: 'Monthly summary',
+    subtitle: 'France Travail declaration',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    hours: 'Hours worked',
+    grossPay: 'Estimated gross pay',
+    basePay: 'Base gross pay',
+    hoursAtRate: 'Hours at {{rate}}',
+    currentMonth: 'Current month: these figures may still change.',
+    estimateTitle: 'This is an estimate',
+    estimateMessage:
+      'It leaves out premiums, overtime rates, and end-of-assignment and holiday allowances. Your pay slip prevails.',
+    unapprovedTotal: 'Including {{duration}} awaiting approval',
+    unapprovedTitle: 'Awaiting approval',
+    byAssignment: 'By assignment',
+    openFranceTravail: 'Open France Travail',
+    emptyTitle: 'No hours in this month',
+    emptyMessage: 'Your hours appear here as soon as you enter them, before the pay slip.',
+    seeHours: 'See my hours',
+  },
+});

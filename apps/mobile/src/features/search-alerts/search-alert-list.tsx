@@ -1,0 +1,94 @@
+import { MAX_SEARCH_ALERT_COUNT, type SearchAlert } from '@relais/contracts';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiMutation, useApiQuery } from '../../api';
+import {
+  Button,
+  Card,
+  ConfirmationSheet,
+  EmptyState,
+  IconButton,
+  IconText,
+  QueryList,
+} from '../../design-system';
+import { openPath } from '../../navigation/worker-tabs';
+import { AlertSummary, useAlertName } from './alert-summary';
+import { getAlertSearch } from './get-alert-search';
+
+function SearchAlertCard({
+  alert,
+  onDelete,
+}: {
+  alert: SearchAlert;
+  onDelete: (alertId: string) => void;
+}): ReactElement {
+  const { t } = useTranslation('searchAlerts');
+  const search = getAlertSearch(alert);
+  const name = useAlertName(search.keyword);
+  return (
+    <View>
+      <Card onPress={() => router.push(`/search-alerts/${alert.id}`)} style={styles.card}>
+        <AlertSummary {...search} />
+      </Card>
+      <View style={styles.deleteButton}>
+        <IconButton
+          variant="plain"
+          icon={Trash}
+          label={t('deleteLabel', { name })}
+          onPress={() => onDelete(alert.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function SearchAlertList(): ReactElement {
+  const { t } = useTranslation('searchAlerts');
+  const alertsQuery = useApiQuery('listSearchAlerts');
+  const deletion = useApiMutation('deleteSearchAlert');
+  const [alertIdToDelete, setAlertIdToDelete] = useState<string>();
+  return (
+    <>
+      <QueryList
+        query={alertsQuery}
+        renderItem={({ item }) => <SearchAlertCard alert={item} onDelete={setAlertIdToDelete} />}
+        footer={
+          <IconText
+            text={t('usage', {
+              alertCount: alertsQuery.data?.items.length,
+              limit: MAX_SEARCH_ALERT_COUNT,
+            })}
+          />
+        }
+        emptyState={
+          <EmptyState
+            illustration="emptyOffers"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          >
+            <Button label={t('search')} onPress={() => openPath('/offers')} />
+          </EmptyState>
+        }
+      />
+      {alertIdToDelete !== undefined && (
+        <ConfirmationSheet
+          isOpen
+          title={t('deleteTitle')}
+          message={t('deleteMessage')}
+          confirmLabel={t('deleteConfirm')}
+          onConfirm={() => deletion.mutateAsync({ params: { id: alertIdToDelete } })}
+          onClose={() => setAlertIdToDelete(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingRight: 56 },
+  deleteButton: { position: 'absolute', top: 17, right: 6 },
+});

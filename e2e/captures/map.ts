@@ -1,0 +1,22 @@
+import { captureScreens } from '../support/capture-screens';
+import { pressButton } from '../support/open-app';
+
+const MAP = { account: 'candidate', path: '/map' };
+
+captureScreens('map', [
+  { ...MAP, name: 'overview', hasQueryStates: true },
+  {
+    ...MAP,
+    name: 'cluster',
+    isState: true,
+    interact: (page) => pressButton(page, /^Lyon.*, \d+ offres$/),
+  },
+  {
+    ...MAP,
+    name: 'commune',
+    isState: true,
+    interact: (page) => pressButton(page, /^Vénissieux à/),
+  },
+  { ...MAP, name: 'wide-radius', path: '/map?radiusKm=200&sector=logistics', isState: true },
+  { ...MAP, name: 'empty', path: '/map?keyword=astronaute', isState: true },
+]);

@@ -21,6 +21,7 @@ import { branchesErrorMessages, branchesTranslations } from '../features/branche
 import { captureErrorMessages, captureTranslations } from '../features/capture/translations';
 import { communesErrorMessages, communesTranslations } from '../features/communes/translations';
 import { configTranslations } from '../features/config/translations';
+import { cvBuilderErrorMessages, cvBuilderTranslations } from '../features/cv-builder/translations';
 import { cvsErrorMessages, cvsTranslations } from '../features/cvs/translations';
 import { documentsStaffTranslations } from '../features/documents/staff/translations';
 import { documentsErrorMessages, documentsTranslations } from '../features/documents/translations';
@@ -30,7 +31,9 @@ import { evaluationsTranslations } from '../features/evaluations/translations';
 import { filesErrorMessages, filesTranslations } from '../features/files/translations';
 import { homeTranslations } from '../features/home/translations';
 import { importsTranslations } from '../features/imports/translations';
+import { mapTranslations } from '../features/map/translations';
 import { messagesTranslations } from '../features/messages/translations';
+import { monthlySummaryTranslations } from '../features/monthly-summary/translations';
 import { notificationsTranslations } from '../features/notifications/translations';
 import { sectorsTranslations } from '../features/offers/sectors/translations';
 import { offersStaffTranslations } from '../features/offers/staff/translations';
@@ -87,6 +90,7 @@ export const namespaces = {
   capture: captureTranslations,
   communes: communesTranslations,
   config: configTranslations,
+  cvBuilder: cvBuilderTranslations,
   cvs: cvsTranslations,
   documentsStaff: documentsStaffTranslations,
   documents: documentsTranslations,
@@ -95,7 +99,9 @@ export const namespaces = {
   files: filesTranslations,
   home: homeTranslations,
   imports: importsTranslations,
+  map: mapTranslations,
   messages: messagesTranslations,
+  monthlySummary: monthlySummaryTranslations,
   notifications: notificationsTranslations,
   sectors: sectorsTranslations,
   offersStaff: offersStaffTranslations,
@@ -132,6 +138,7 @@ export const errorMessages = {
   ...branchesErrorMessages,
   ...captureErrorMessages,
   ...communesErrorMessages,
+  ...cvBuilderErrorMessages,
   ...cvsErrorMessages,
   ...documentsErrorMessages,
   ...evaluationsErrorMessages,

@@ -14,7 +14,7 @@ export const isMapAvailable =
 
 export function DeviceMapView({
   size,
-  initialRegion,
+  region,
   markers,
   colorScheme,
   onRegionChange,
@@ -22,7 +22,7 @@ export function DeviceMapView({
   return (
     <MapView
       style={size}
-      initialRegion={initialRegion}
+      region={region}
       userInterfaceStyle={colorScheme}
       // Clustering assumes a flat map with north at the top.
       rotateEnabled={false}
@@ -30,7 +30,7 @@ export function DeviceMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onRegionChangeComplete={(region) => onRegionChange(region)}
+      onRegionChangeComplete={(visibleRegion) => onRegionChange(visibleRegion)}
     >
       {markers.map(({ id, position, accessibilityLabel, content, onPress }) => (
         <Marker

@@ -21,7 +21,10 @@ export interface MapMarker {
 export interface MapViewProps {
   /** In points. */
   size: Size;
-  initialRegion: MapRegion;
+  /** The map moves to it whenever its values change. */
+  region: MapRegion;
+  /** The centre of the search. */
+  origin: Position;
   markers: MapMarker[];
   colorScheme: 'light' | 'dark';
   /** Called when a pan or a zoom ends. */

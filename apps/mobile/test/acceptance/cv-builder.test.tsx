@@ -79,7 +79,7 @@ it('removes an experience after confirmation', async () => {
   await pressButton('Retirer du CV');
   await screen.findByText('Retirer cette ligne du CV ?');
   await pressButton('Retirer du CV');
-  await screen.findByText('Emploi, mission, stage ou bénévolat');
+  await screen.findByText('Emploi, stage, bénévolat…');
   await saveCv();
 
   expect((await user.client.getCvDraft()).content.experiences).toEqual([]);

@@ -5,6 +5,7 @@ import { renderApp } from '../render-app';
 import { fillField, pressButton } from '../user-actions';
 
 const VILLEURBANNE_CODE = '69266';
+const SAINT_ETIENNE_CODE = '42218';
 
 async function openAsCandidate(path, device) {
   const user = await server.createCandidate();
@@ -134,6 +135,15 @@ describe('map', () => {
     fireEvent(await screen.findByLabelText('Native map'), 'regionChange', region);
 
     expect(await screen.findByLabelText('Lyon et alentours, 26 offres')).toBeOnTheScreen();
+  });
+
+  it('separates the communes of a merged marker on the simplified map', async () => {
+    await server.createOffer({ communeCode: SAINT_ETIENNE_CODE });
+    await openAsCandidate('/map?radiusKm=100', createFakeDevice({ MapView: null }));
+
+    await pressButton('Lyon et alentours, 26 offres');
+
+    expect(await screen.findByLabelText('Villeurbanne, 1 offre')).toBeOnTheScreen();
   });
 
   it('opens a branch', async () => {

@@ -2,7 +2,7 @@
 
 export const QUALIFICATION_SUGGESTIONS = [
   'CACES R489 cat. 3',
-  'SST (secourisme)',
+  'SST',
   'CACES R489 cat. 5',
   'HACCP',
   'Habilitation électrique',

@@ -17,6 +17,8 @@ const MAP_HEIGHT_FRACTION = 0.46;
 
 interface ClusterMapProps {
   offerMap: OfferMap;
+  /** The locations to zoom to; by default, the whole search. */
+  zoomedCluster: Cluster<MapLocation> | undefined;
   selectedId: string | undefined;
   onSelect: (cluster: Cluster<MapLocation>) => void;
 }
@@ -33,14 +35,15 @@ function useMapSize(): Size {
 function MarkerLayer({
   MapView,
   offerMap: { origin, communes, branches },
+  zoomedCluster,
   selectedId,
   onSelect,
 }: ClusterMapProps & { MapView: ComponentType<MapViewProps> }): ReactElement {
   const { colorScheme } = useTheme();
   const { formatName, formatOfferCount } = useClusterTexts();
   const size = useMapSize();
-  const initialRegion = fitRegion(origin, communes, size);
-  const [region = initialRegion, setRegion] = useState<MapRegion>();
+  const region = fitRegion(zoomedCluster ?? [origin, ...communes], size);
+  const [visibleRegion = region, setVisibleRegion] = useState<MapRegion>();
 
   function buildMarker(cluster: Cluster<MapLocation>): MapMarker {
     const [{ id, kind, latitude, longitude }] = cluster;
@@ -62,10 +65,11 @@ function MarkerLayer({
   return (
     <MapView
       size={size}
-      initialRegion={initialRegion}
-      markers={clusterPositions([...communes, ...branches], region, size).map(buildMarker)}
+      region={region}
+      origin={origin}
+      markers={clusterPositions([...communes, ...branches], visibleRegion, size).map(buildMarker)}
       colorScheme={colorScheme}
-      onRegionChange={setRegion}
+      onRegionChange={setVisibleRegion}
     />
   );
 }

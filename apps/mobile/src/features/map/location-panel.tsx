@@ -24,11 +24,17 @@ import { OfferListSkeleton, renderOfferCard } from '../offers/offer-card';
 import type { Cluster } from './map-geometry';
 import { useClusterTexts } from './use-cluster-texts';
 
+export interface MapSelection {
+  cluster?: Cluster<MapLocation>;
+  commune?: MapLocation;
+}
+
 interface LocationPanelProps {
   offerMap: OfferMap;
   search: OfferSearch;
-  selection: Cluster<MapLocation> | undefined;
-  onSelect: (selection: Cluster<MapLocation> | undefined) => void;
+  selection: MapSelection;
+  onSelect: (location: MapLocation) => void;
+  onClear: () => void;
 }
 
 function NoOffersBanner(): ReactElement {
@@ -92,11 +98,13 @@ function CommuneOffers({ code, search }: { code: string; search: OfferSearch }):
 export function LocationPanel({
   offerMap: { communes, branches },
   search,
-  selection,
+  selection: { cluster, commune },
   onSelect,
+  onClear,
 }: LocationPanelProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { formatName, formatOfferCount } = useClusterTexts();
+  const selection: Cluster<MapLocation> | undefined = commune ? [commune] : cluster;
   // The nearest branch leads the list; the others must not push the offers out of sight.
   const allLocations = [...branches.slice(0, 1), ...communes, ...branches.slice(1)];
   return (
@@ -105,7 +113,7 @@ export function LocationPanel({
         {selection && (
           <Section
             title={formatName(selection)}
-            accessory={<TextLink label={t('common:seeAll')} onPress={() => onSelect(undefined)} />}
+            accessory={<TextLink label={t('common:seeAll')} onPress={onClear} />}
           />
         )}
         {!selection && communes.length > 0 && (
@@ -116,16 +124,14 @@ export function LocationPanel({
         )}
         {!selection && communes.length === 0 && <NoOffersBanner />}
       </Column>
-      {selection?.length === 1 ? (
-        <CommuneOffers key={selection[0].id} code={selection[0].id} search={search} />
+      {commune ? (
+        <CommuneOffers key={commune.id} code={commune.id} search={search} />
       ) : (
         <FlashList
-          key={selection?.[0].id}
-          data={selection ?? allLocations}
+          key={cluster?.[0].id}
+          data={cluster ?? allLocations}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <LocationRow location={item} onPress={() => onSelect([item])} />
-          )}
+          renderItem={({ item }) => <LocationRow location={item} onPress={() => onSelect(item)} />}
           ItemSeparatorComponent={Divider}
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />

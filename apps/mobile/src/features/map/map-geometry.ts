@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, MIN_RADIUS_KM, type Position } from '@relais/contracts';
+import { EARTH_RADIUS_KM, type Position } from '@relais/contracts';
 
 import type { Size } from '../../services/capture-services';
 import type { MapRegion } from '../../services/map-view';
@@ -7,28 +7,32 @@ import type { MapRegion } from '../../services/map-view';
 
 export const MARKER_SIZE: Size = { width: 88, height: 52 };
 const KM_PER_LATITUDE_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+const MIN_REGION_HEIGHT_KM = 6;
 /** Keeps the outermost markers clear of the edges and of the legend. */
 const MAP_PADDING: Size = { width: MARKER_SIZE.width / 2 + 4, height: MARKER_SIZE.height };
 
 /** Positions that share one marker, drawn at the first one. */
 export type Cluster<Item> = [Item, ...Item[]];
 
-/** The smallest region around `center` that shows every position, and at least MIN_RADIUS_KM. */
-export function fitRegion(center: Position, positions: Position[], size: Size): MapRegion {
-  const longitudeScale = Math.cos((center.latitude * Math.PI) / 180);
-  const halfWidth = size.width / 2 - MAP_PADDING.width;
-  const halfHeight = size.height / 2 - MAP_PADDING.height;
-  const degreesPerPoint = positions.reduce(
-    (maximum, { latitude, longitude }) =>
-      Math.max(
-        maximum,
-        Math.abs(latitude - center.latitude) / halfHeight,
-        (Math.abs(longitude - center.longitude) * longitudeScale) / halfWidth,
-      ),
-    MIN_RADIUS_KM / KM_PER_LATITUDE_DEGREE / halfHeight,
+function getRange(values: number[]): { middle: number; span: number } {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  return { middle: (minimum + maximum) / 2, span: maximum - minimum };
+}
+
+/** The smallest region that shows the marker of every position. `positions` must not be empty. */
+export function fitRegion(positions: Position[], size: Size): MapRegion {
+  const latitudes = getRange(positions.map(({ latitude }) => latitude));
+  const longitudes = getRange(positions.map(({ longitude }) => longitude));
+  const longitudeScale = Math.cos((latitudes.middle * Math.PI) / 180);
+  const degreesPerPoint = Math.max(
+    latitudes.span / (size.height - 2 * MAP_PADDING.height),
+    (longitudes.span * longitudeScale) / (size.width - 2 * MAP_PADDING.width),
+    MIN_REGION_HEIGHT_KM / KM_PER_LATITUDE_DEGREE / size.height,
   );
   return {
-    ...center,
+    latitude: latitudes.middle,
+    longitude: longitudes.middle,
     latitudeDelta: size.height * degreesPerPoint,
     longitudeDelta: (size.width * degreesPerPoint) / longitudeScale,
   };
@@ -50,7 +54,10 @@ export function projectPosition(
   };
 }
 
-/** Merges each item into the first earlier one whose marker it would overlap. Omits items outside `region`. */
+/**
+ * Merges each item into the first earlier one whose marker it would overlap.
+ * Omits the items whose marker is not entirely inside `region`.
+ */
 export function clusterPositions<Item extends Position>(
   items: Item[],
   region: MapRegion,
@@ -59,7 +66,10 @@ export function clusterPositions<Item extends Position>(
   const markers: { x: number; y: number; cluster: Cluster<Item> }[] = [];
   for (const item of items) {
     const { x, y } = projectPosition(item, region, size);
-    if (x < 0 || y < 0 || x > size.width || y > size.height) continue;
+    const isClipped =
+      Math.min(x, size.width - x) < MARKER_SIZE.width / 2 ||
+      Math.min(y, size.height - y) < MARKER_SIZE.height / 2;
+    if (isClipped) continue;
     const overlappedMarker = markers.find(
       (marker) =>
         Math.abs(marker.x - x) < MARKER_SIZE.width && Math.abs(marker.y - y) < MARKER_SIZE.height,

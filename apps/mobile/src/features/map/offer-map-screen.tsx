@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
 import { ListSkeleton, QueryGate, Screen, StaleDataNotice } from '../../design-system';
 import { ClusterMap } from './cluster-map';
-import { LocationPanel } from './location-panel';
+import { LocationPanel, type MapSelection } from './location-panel';
 import type { Cluster } from './map-geometry';
 
 /** The route parameters are those of an offer search. */
@@ -22,12 +22,13 @@ export function OfferMapScreen(): ReactElement {
     { query: search },
     { isTransient: Object.keys(search).length > 0 },
   );
-  const [selection, setSelection] = useState<Cluster<MapLocation>>();
+  const [selection, setSelection] = useState<MapSelection>({});
 
-  function selectLocations(cluster: Cluster<MapLocation> | undefined): void {
-    if (cluster?.length === 1 && cluster[0].kind === 'branch')
-      router.push(`/branches/${cluster[0].id}`);
-    else setSelection(cluster);
+  function selectCluster(cluster: Cluster<MapLocation>): void {
+    const [location] = cluster;
+    if (cluster.length > 1) setSelection({ cluster });
+    else if (location.kind === 'commune') setSelection({ ...selection, commune: location });
+    else router.push(`/branches/${location.id}`);
   }
 
   return (
@@ -46,14 +47,16 @@ export function OfferMapScreen(): ReactElement {
           <StaleDataNotice query={mapQuery} />
           <ClusterMap
             offerMap={offerMap}
-            selectedId={selection?.[0].id}
-            onSelect={selectLocations}
+            zoomedCluster={selection.cluster}
+            selectedId={selection.commune?.id}
+            onSelect={selectCluster}
           />
           <LocationPanel
             offerMap={offerMap}
             search={search}
             selection={selection}
-            onSelect={selectLocations}
+            onSelect={(location) => selectCluster([location])}
+            onClear={() => setSelection({})}
           />
         </Screen>
       )}

@@ -8,20 +8,25 @@ import { Column, Icon, Text, Touchable, useTheme } from '../../design-system';
 import type { MapViewProps } from '../../services/map-view';
 import { getPointsPerKm, MARKER_SIZE, projectPosition } from './map-geometry';
 
-const RING_INTERVALS_KM = [2, 5, 10, 25, 50];
+const RING_INTERVALS_KM = [1, 2, 5, 10, 25, 50];
 const MAX_RING_INTERVAL_KM = 100;
 const MIN_RING_GAP = 40;
 
-/** The markers at their true distance and bearing, over distance rings. It needs no tiles. */
-export function SchematicMap({ size, initialRegion, markers }: MapViewProps): ReactElement {
+/** The markers at their true distance and bearing, over rings around `origin`. It needs no tiles. */
+export function SchematicMap({ size, region, origin, markers }: MapViewProps): ReactElement {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const { width, height } = size;
-  const pointsPerKm = getPointsPerKm(initialRegion, size);
+  const pointsPerKm = getPointsPerKm(region, size);
   const intervalKm =
     RING_INTERVALS_KM.find((km) => km * pointsPerKm >= MIN_RING_GAP) ?? MAX_RING_INTERVAL_KM;
   const ringGap = intervalKm * pointsPerKm;
-  const ringCount = Math.floor(Math.hypot(width, height) / 2 / ringGap);
+  const center = projectPosition(origin, region, size);
+  const farthestCornerDistance = Math.hypot(
+    Math.max(center.x, width - center.x),
+    Math.max(center.y, height - center.y),
+  );
+  const ringCount = Math.floor(farthestCornerDistance / ringGap);
 
   return (
     <Column fill="brandSubtle" style={size}>
@@ -30,17 +35,17 @@ export function SchematicMap({ size, initialRegion, markers }: MapViewProps): Re
           {Array.from({ length: ringCount }, (_value, index) => (
             <Circle
               key={index}
-              cx={width / 2}
-              cy={height / 2}
+              cx={center.x}
+              cy={center.y}
               r={(ringCount - index) * ringGap}
               fill={colors.surface}
-              fillOpacity={0.2}
+              fillOpacity={0.14}
               stroke={colors.chartBar}
               strokeOpacity={0.45}
             />
           ))}
           <Path
-            d={`M0 ${height / 2}H${width}M${width / 2} 0V${height}`}
+            d={`M0 ${center.y}H${width}M${center.x} 0V${height}`}
             stroke={colors.chartBar}
             strokeOpacity={0.45}
             strokeDasharray="2 6"
@@ -57,7 +62,7 @@ export function SchematicMap({ size, initialRegion, markers }: MapViewProps): Re
         {t('schematicLegend', { intervalKm })}
       </Text>
       {markers.map(({ id, position, accessibilityLabel, content, onPress }) => {
-        const { x, y } = projectPosition(position, initialRegion, size);
+        const { x, y } = projectPosition(position, region, size);
         return (
           <Touchable
             key={id}

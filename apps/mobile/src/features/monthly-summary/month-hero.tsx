@@ -30,8 +30,9 @@ export function MonthHero({ period, onChangePeriod, summary }: MonthHeroProps): 
   const { t } = useTranslation('monthlySummary');
   const { today, formatDate, formatDuration, formatMoney } = useFormats();
   const isPastMonth = period < getPeriod(today);
+  const hasTotals = summary !== undefined && summary.assignments.length > 0;
   return (
-    <HeroCard>
+    <HeroCard style={!hasTotals && { paddingBottom: 16 }}>
       <PeriodStepper
         title={capitalizeText(formatDate(period, 'monthYear'))}
         previousLabel={t('previousMonth')}
@@ -39,7 +40,7 @@ export function MonthHero({ period, onChangePeriod, summary }: MonthHeroProps): 
         hasNext={isPastMonth}
         onStep={(offset) => onChangePeriod(addPeriodMonths(period, offset))}
       />
-      {summary && summary.assignments.length > 0 && (
+      {hasTotals && (
         <>
           <Total label={t('hours')} value={formatDuration(summary.workedMinutes)} />
           {summary.unapprovedMinutes > 0 && (

@@ -24,6 +24,16 @@ it('replaces a position with its nearest commune', async () => {
   expect(alert.commune.name).toBe('Paris');
 });
 
+it('rejects a body without search', async () => {
+  const { client } = await createCandidate();
+
+  const creation = client.createSearchAlert({ body: { id: randomUUID(), keyword: 'cariste' } });
+
+  await expect(creation).rejects.toMatchObject({
+    fieldErrors: [{ path: 'search', code: 'required' }],
+  });
+});
+
 it('returns the first alert for a repeated request', async () => {
   const { client } = await createCandidate();
   const body = { id: randomUUID(), search: { keyword: 'cariste' } };

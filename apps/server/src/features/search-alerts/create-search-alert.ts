@@ -81,9 +81,11 @@ function assertCanAddAlert(alerts: SearchAlert[], criteria: AlertCriteria): void
 export async function createSearchAlert(
   services: Services,
   { id: userId, timeZone }: AuthenticatedUser,
-  request: CreateSearchAlertRequest,
+  { id, search }: CreateSearchAlertRequest,
 ): Promise<SearchAlert> {
-  const criteria = await resolveCriteria(services, userId, request.search);
+  const criteria = await resolveCriteria(services, userId, search);
+  // The stored request hash covers `criteria`: a position could be recovered from a hash of `search`.
+  const request = { id, criteria };
   const { commune, ...columns } = criteria;
   const createdAt = services.clock.getCurrentTime();
   return services.database.transaction().execute(async (transaction) => {
@@ -94,7 +96,7 @@ export async function createSearchAlert(
         .insertInto('searchAlerts')
         .values({
           ...columns,
-          id: request.id,
+          id,
           userId,
           communeCode: commune.code,
           lastOfferSequenceNumber: await getLastOfferSequenceNumber(transaction),
@@ -104,6 +106,6 @@ export async function createSearchAlert(
         .execute();
       await publishChange(transaction, { topics: ['search_alerts'], userId });
     }
-    return getSearchAlert(transaction, userId, request.id);
+    return getSearchAlert(transaction, userId, id);
   });
 }

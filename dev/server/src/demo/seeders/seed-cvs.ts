@@ -50,7 +50,7 @@ async function buildCvContent({ services, today }: DemoAgency, user: DemoUser): 
     educations: [{ title: 'Baccalauréat professionnel', endDate: getPastYear(7) }],
     qualifications: [
       ...(sector === 'logistics' ? [{ name: 'CACES R489 cat. 3' }] : []),
-      { name: 'Sauveteur secouriste du travail (SST)' },
+      { name: 'SST' },
     ],
     licences: ['B'],
     hasVehicle: true,

@@ -19,6 +19,6 @@ export type SearchAlert = InferType<typeof searchAlertSchema>;
 export const createSearchAlertSchema = object({
   id: uuidSchema.required(),
   /** The query of `GET /v1/offers`. */
-  search: offerSearchSchema,
+  search: offerSearchSchema.default(undefined).required(),
 });
 export type CreateSearchAlertRequest = InferType<typeof createSearchAlertSchema>;

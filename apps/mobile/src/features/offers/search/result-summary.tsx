@@ -22,25 +22,27 @@ export function ResultSummary({
   return (
     <Column gap={8} style={{ paddingTop: 6 }}>
       {totalCount > 0 && (
-        <Row gap={16} isWrapping>
-          <Text role="heading" variant="bodyStrong" style={{ flexGrow: 1 }}>
+        <Row gap={8} justify="space-between" isWrapping>
+          <Text role="heading" variant="bodyStrong">
             {t('count', getCountValues(totalCount))}
           </Text>
-          {onCreateAlert && (
+          <Row gap={16} isWrapping style={{ flexShrink: 1 }}>
+            {onCreateAlert && (
+              <TextLink
+                icon={BellPlus}
+                label={t('searchAlerts:createShort')}
+                onPress={onCreateAlert}
+              />
+            )}
             <TextLink
-              icon={BellPlus}
-              label={t('searchAlerts:createShort')}
-              onPress={onCreateAlert}
+              icon={ArrowDownUp}
+              label={sortName}
+              accessibilityLabel={t('sortLabel', { sort: sortName })}
+              onPress={() =>
+                onChange({ ...filters, sort: filters.sort === 'newest' ? 'distance' : 'newest' })
+              }
             />
-          )}
-          <TextLink
-            icon={ArrowDownUp}
-            label={sortName}
-            accessibilityLabel={t('sortLabel', { sort: sortName })}
-            onPress={() =>
-              onChange({ ...filters, sort: filters.sort === 'newest' ? 'distance' : 'newest' })
-            }
-          />
+          </Row>
         </Row>
       )}
       {correctedKeyword !== null && (

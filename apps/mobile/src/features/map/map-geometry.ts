@@ -56,7 +56,7 @@ export function projectPosition(
 
 /**
  * Merges each item into the first earlier one whose marker it would overlap.
- * Omits the items whose marker is not entirely inside `region`.
+ * Omits the items outside `region`.
  */
 export function clusterPositions<Item extends Position>(
   items: Item[],
@@ -66,10 +66,7 @@ export function clusterPositions<Item extends Position>(
   const markers: { x: number; y: number; cluster: Cluster<Item> }[] = [];
   for (const item of items) {
     const { x, y } = projectPosition(item, region, size);
-    const isClipped =
-      Math.min(x, size.width - x) < MARKER_SIZE.width / 2 ||
-      Math.min(y, size.height - y) < MARKER_SIZE.height / 2;
-    if (isClipped) continue;
+    if (x < 0 || y < 0 || x > size.width || y > size.height) continue;
     const overlappedMarker = markers.find(
       (marker) =>
         Math.abs(marker.x - x) < MARKER_SIZE.width && Math.abs(marker.y - y) < MARKER_SIZE.height,

@@ -63,6 +63,11 @@ export function SchematicMap({ size, region, origin, markers }: MapViewProps): R
       </Text>
       {markers.map(({ id, position, accessibilityLabel, content, onPress }) => {
         const { x, y } = projectPosition(position, region, size);
+        // This map cannot be panned, so a clipped marker would stay unreadable.
+        const isClipped =
+          Math.min(x, width - x) < MARKER_SIZE.width / 2 ||
+          Math.min(y, height - y) < MARKER_SIZE.height / 2;
+        if (isClipped) return null;
         return (
           <Touchable
             key={id}

@@ -52,7 +52,7 @@ captureScreens('pay-import', [
   {
     ...IMPORT_STATE,
     name: 'attach-sheet',
-    interact: (page) => pressButton(page, /^Joindre au précédent/),
+    interact: (page) => pressButton(page, /^Joindre au précédent,/),
   },
   { ...IMPORT_STATE, name: 'publish-sheet', interact: (page) => pressButton(page, /^Publier \d/) },
   {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Column, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { useStaffLayout } from '../../navigation/staff/use-staff-layout';
 
 export interface ImportShare {
   count: number;
@@ -21,6 +22,7 @@ export function ImportTotalsCard({
   action,
 }: ImportTotalsCardProps): ReactElement {
   const { formatNumber } = useFormats();
+  const { hasSidebar } = useStaffLayout();
   const totalCount = shares.reduce((sum, { count }) => sum + count, 0);
   const visibleShares = shares.filter(({ count }) => count > 0);
   return (
@@ -33,7 +35,7 @@ export function ImportTotalsCard({
           </Text>
         </Column>
         <Column fill="border" style={{ width: 1, alignSelf: 'stretch' }} />
-        <Column gap={8} style={{ flexGrow: 1000, flexBasis: 120 }}>
+        <Column gap={8} style={{ flexGrow: 1000, flexBasis: hasSidebar ? 320 : 120 }}>
           <Row isWrapping style={{ columnGap: 24 }}>
             {visibleShares.map(({ count, label, color }) => (
               <Text key={color} variant="titleLarge" color={color}>

@@ -5,7 +5,7 @@ import { extendAssignment, lockExtendableAssignment } from '../assignments/chang
 import { selectWorkerSummary, type DecisionContext } from '../assignments/worker-records';
 import { listMissingRequiredTypes } from '../documents/effective-documents';
 
-type SelectedAssignment = Pick<ExtensionCheck, 'id' | 'user' | 'clientName'>;
+type SelectedAssignment = Pick<ExtensionCheck, 'id' | 'user' | 'clientName' | 'jobTitle'>;
 
 async function listManagedAssignments(
   { transaction, staff }: DecisionContext,
@@ -13,7 +13,7 @@ async function listManagedAssignments(
 ): Promise<SelectedAssignment[]> {
   const assignments = await transaction
     .selectFrom('assignments')
-    .select(['id', 'clientName', selectWorkerSummary('assignments')])
+    .select(['id', 'clientName', 'jobTitle', selectWorkerSummary('assignments')])
     .where('id', 'in', assignmentIds)
     .where('branchId', 'in', staff.staffBranchIds)
     // Locking workers in id order prevents a deadlock with another bulk change.

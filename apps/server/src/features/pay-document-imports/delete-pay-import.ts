@@ -29,7 +29,7 @@ export function deleteImportItems(transaction: Transaction, importId: string): P
   return deleteMatchingItems(transaction, sql`import_id = ${importId}`);
 }
 
-/** Deletes the unpublished pages that are assigned to a user or that carry their payroll number. */
+/** Deletes the unpublished pages that are assigned to a user or that hold their data. */
 export function deleteUserImportItems(transaction: Transaction, userId: string): Promise<number> {
   return deleteMatchingItems(
     transaction,

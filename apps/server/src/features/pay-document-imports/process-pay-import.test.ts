@@ -149,9 +149,14 @@ it('deletes an abandoned import and tells its creator', async () => {
   expect(await getNotificationTypes(staff)).toEqual(['pay_import_expired']);
 });
 
-it("deletes a purged worker's pages and files, also a page shared with another worker", async () => {
+it("deletes a purged worker's pages and files, also the unmatched ones", async () => {
   const worker = await createTempWorker({ payrollNumber: '0412' });
-  const { items } = await importPages(['Mat. 0412', 'Mat. 0412\nMat. 0388', 'Mat. 0388']);
+  const { items } = await importPages([
+    'Mat. 0412',
+    'Mat. 0412\nMat. 0388',
+    'Mat. 0388',
+    'DIALLO Malik',
+  ]);
 
   await testServer.database
     .transaction()

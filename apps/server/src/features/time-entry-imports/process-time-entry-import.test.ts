@@ -54,6 +54,8 @@ describe('forms of one table', () => {
     ],
     ['a title above the header', `Logivane, Saint-Priest, semaine 1\n\n${CSV}`],
     ['empty rows', CSV.replaceAll('\n', '\n\n;;;;\n')],
+    ['a total row', `${CSV}Total;;;;45`],
+    ['an Excel serial date', CSV.replace('08/01/2027', '46395')],
     ['an ISO date', CSV.replace('08/01/2027', '2027-01-08')],
     ['a two-digit year', CSV.replace('08/01/2027', '8/1/27')],
     ['a month name', CSV.replace('08/01/2027', 'vendredi 8 janvier 2027')],
@@ -158,6 +160,11 @@ describe('refused files', () => {
   it.each([
     ['missing_columns', 'Pause (minutes)', CSV.replace('Pause', 'Pause (h)')],
     ['repeated_column', 'Début, Fin', CSV.replace('Pause', 'Pause;Début;Fin')],
+    [
+      'month_first_dates',
+      '3 (12/18/2026)',
+      `${CSV}412;12/18/2026;8h;16h;0\n412;12/19/2026;8h;16h;0`,
+    ],
     ['unclosed_quote', '2', CSV.replace('0412', '"0412')],
     [
       'multiple_sheets',

@@ -13,8 +13,9 @@ import type { DemoAgency } from '../demo-agency';
 /** Karim has no slip, Léa has two, one page has no number and one number is unknown. */
 async function listDemoPayslips({ services, users }: DemoAgency): Promise<PayslipSpecimen[]> {
   const workers = await loadPayrollWorkers(services.database, users.camille.id);
+  const paidUserIds = [users.malik, users.lea, users.nabil, users.marie].map(({ id }) => id);
   const payslips = [...workers.values()]
-    .filter(({ id }) => id !== users.karim.id && id !== users.paul.id)
+    .filter(({ id }) => paidUserIds.includes(id))
     .sort((first, second) => first.payrollNumber.localeCompare(second.payrollNumber))
     .map((worker, index) => ({
       ...worker,

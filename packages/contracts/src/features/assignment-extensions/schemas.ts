@@ -24,6 +24,7 @@ export const extensionCheckSchema = object({
   id: string().required(),
   user: personSummarySchema,
   clientName: string().required(),
+  jobTitle: string().required(),
   /** Why the assignment cannot be extended. */
   errorCode: string(),
   /** The required documents that are not effective on the new end date. */

@@ -63,6 +63,7 @@ export const timeEntryImportSchema = object({
     'missing_columns',
     'repeated_column',
     'multiple_sheets',
+    'month_first_dates',
     'no_rows',
     'too_many_rows',
   ]),

@@ -39,45 +39,49 @@ function CheckRow({
   const { t } = useTranslation(['assignmentExtensionsStaff', 'documents']);
   const { translateErrorCode } = useErrorTexts();
   const name = formatFullName(check.user);
-  const rowProps = {
-    leading: <Avatar person={check.user} size={40} />,
-    title: `${name} · ${check.clientName}`,
-  };
 
-  if (check.errorCode) {
+  function renderRow(
+    result: string,
+    color: 'danger' | 'warning' | 'success',
+    trailing: ReactElement,
+  ): ReactElement {
+    const subtitle = (
+      <>
+        <Text variant="label" color="textSecondary">
+          {check.jobTitle} · {check.clientName}
+        </Text>
+        <Text variant="label" color={color}>
+          {result}
+        </Text>
+      </>
+    );
     return (
       <ListRow
-        {...rowProps}
-        subtitle={
-          <Text variant="label" color="danger">
-            {translateErrorCode(check.errorCode)}
-          </Text>
-        }
-        trailing={<Icon icon={Ban} color="danger" size={28} />}
+        leading={<Avatar person={check.user} size={40} />}
+        title={name}
+        subtitle={subtitle}
+        trailing={trailing}
       />
     );
   }
+
+  if (check.errorCode)
+    return renderRow(
+      translateErrorCode(check.errorCode),
+      'danger',
+      <Icon icon={Ban} color="danger" size={28} />,
+    );
   if (!hasWarning(check))
-    return (
-      <ListRow
-        {...rowProps}
-        subtitle={t('complete')}
-        trailing={<Icon icon={CircleCheck} color="success" size={28} />}
-      />
+    return renderRow(
+      t('complete'),
+      'success',
+      <Icon icon={CircleCheck} color="success" size={28} />,
     );
   const documents = check.documentTypes.map((type) => t(`documents:types.${type}`)).join(', ');
-  return (
-    <ListRow
-      {...rowProps}
-      subtitle={
-        <Text variant="label" color="warning">
-          {t('expiring', { documents })}
-        </Text>
-      }
-      trailing={
-        <Checkbox label={t('extendAnyway', { name })} isChecked={isConfirmed} onChange={onToggle} />
-      }
-    />
+  return renderRow(
+    t('expiring', { documents }),
+    'warning',
+    <Checkbox label={t('extendAnyway', { name })} isChecked={isConfirmed} onChange={onToggle} />,
   );
 }
 

@@ -13,38 +13,33 @@ import { Button, ConfirmationSheet, useToasts } from '../../../design-system';
 import { AssignButtons } from './assign-buttons';
 import { usePayImportTexts } from './use-pay-import-texts';
 
-function listActions({
-  status,
-  errorCode,
-  canAttachToPrevious,
-}: PayImportItem): PayImportItemAction[] {
+function listActions(item: PayImportItem, isViewed: boolean): PayImportItemAction[] {
+  const { status, errorCode, canAttachToPrevious } = item;
   if (status === 'discarded') return ['restore'];
   const actions: PayImportItemAction[] = [];
-  if (canAttachToPrevious) actions.push('attach_to_previous');
+  if (canAttachToPrevious && (isViewed || errorCode === 'no_payroll_number'))
+    actions.push('attach_to_previous');
   if (errorCode === 'duplicate_in_import') actions.push('replace_duplicates');
-  if (status === 'duplicate') actions.push('accept_duplicate');
+  if (status === 'duplicate' && (isViewed || errorCode === 'duplicate_of_published'))
+    actions.push('accept_duplicate');
   return [...actions, 'discard'];
 }
 
 interface ItemActionsProps {
   payImport: PayImport;
   item: PayImportItem;
-  /** The item's pages are on screen, so staff may overrule the number that they carry. */
+  /** The item's pages are on screen, which allows the actions that need a look at them. */
   isViewed?: boolean;
 }
 
 /** The buttons that settle an item, for a wrapping row. */
-export function ItemActions({ payImport, item, isViewed }: ItemActionsProps): ReactElement {
+export function ItemActions({ payImport, item, isViewed = false }: ItemActionsProps): ReactElement {
   const { t } = useTranslation('payImportsStaff');
   const { formatSource } = usePayImportTexts();
   const { showError } = useToasts();
   const resolution = useApiMutation('resolvePayImportItem');
   const [isConfirmingAttachment, setIsConfirmingAttachment] = useState(false);
   const previousItem = payImport.items[payImport.items.indexOf(item) - 1];
-  const hasOwnNumber = !item.user && item.payrollNumbers.length > 0;
-  const actions = listActions(item).filter(
-    (action) => action !== 'attach_to_previous' || isViewed || !hasOwnNumber,
-  );
 
   const resolveItem = (action: PayImportItemAction): Promise<void> =>
     resolution.mutateAsync({ params: { id: payImport.id, itemId: item.id }, body: { action } });
@@ -59,12 +54,12 @@ export function ItemActions({ payImport, item, isViewed }: ItemActionsProps): Re
       {!!item.fileId && item.status !== 'discarded' && (
         <AssignButtons importId={payImport.id} item={item} canChangeWorker={isViewed} />
       )}
-      {actions.map((action) => (
+      {listActions(item, isViewed).map((action) => (
         <Button
           key={action}
           isCompact
           variant={action === 'discard' ? 'text' : 'tonal'}
-          label={t(`actions.${action}`)}
+          label={t(action === 'attach_to_previous' && !isViewed ? 'attach' : `actions.${action}`)}
           accessibilityLabel={`${t(`actions.${action}`)}, ${formatSource(item)}`}
           isLoading={resolution.isPending && resolution.variables.body.action === action}
           onPress={() => startAction(action)}

@@ -76,6 +76,7 @@ export const payImportsStaffTranslations = defineTranslations({
       accept_duplicate: 'Publier aussi',
       replace_duplicates: 'Remplacer',
     },
+    attach: 'Joindre',
     attachTitle: 'Joindre au document précédent ?',
     attachMessage:
       '{{pages}} sera ajouté à la suite du document « {{name}} ». Ces pages ne pourront plus être séparées.',
@@ -182,6 +183,7 @@ export const payImportsStaffTranslations = defineTranslations({
       accept_duplicate: 'Publish too',
       replace_duplicates: 'Replace',
     },
+    attach: 'Attach',
     attachTitle: 'Attach to the previous document?',
     attachMessage:
       '{{pages}} will be added to the end of the document “{{name}}”. These pages cannot be separated afterwards.',

@@ -31,6 +31,8 @@ export const timeEntryImportsStaffTranslations = defineTranslations({
         'Colonnes en double : {{location}}. Mettez chaque plage horaire sur sa propre ligne.',
       multiple_sheets:
         'Plusieurs feuilles contiennent des heures : {{location}}. Importez-les une par une.',
+      month_first_dates:
+        'Le mois précède le jour, comme à la ligne {{location}}. Écrivez les dates avec le jour en premier.',
       no_rows: 'Il n’y a aucune ligne sous les en-têtes.',
       too_many_rows: 'Il dépasse {{rowCount}} lignes. Répartissez-le en plusieurs fichiers.',
     },
@@ -110,6 +112,8 @@ export const timeEntryImportsStaffTranslations = defineTranslations({
       missing_columns: 'Columns not found: {{location}}. Use the template’s headers.',
       repeated_column: 'Repeated columns: {{location}}. Put each time range on its own row.',
       multiple_sheets: 'Several sheets hold hours: {{location}}. Import them one at a time.',
+      month_first_dates:
+        'The month comes before the day, as on line {{location}}. Write dates with the day first.',
       no_rows: 'There is no row under the headers.',
       too_many_rows: 'It has more than {{rowCount}} rows. Split it into several files.',
     },

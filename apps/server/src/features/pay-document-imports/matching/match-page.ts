@@ -88,13 +88,15 @@ export function matchPage(
   }
 
   const errorCode = findError();
+  const otherWorkers =
+    payrollNumbers.length === 0 || errorCode === 'name_mismatch'
+      ? names.namedWorkers
+      : names.listedWorkers;
   const match = {
     errorCode,
     payrollNumbers,
     netPayAmountsCents: fields.netPayAmountsCents,
-    mentionedUserIds: [
-      ...new Set([...numberedWorkers, ...names.listedWorkers].map(({ id }) => id)),
-    ],
+    mentionedUserIds: [...new Set([...numberedWorkers, ...otherWorkers].map(({ id }) => id))],
   };
   if (errorCode || !owner) return { ...match, userId: null, matchSource: null };
   return { ...match, userId: owner.id, matchSource: usesFileName ? 'file_name' : 'page_text' };

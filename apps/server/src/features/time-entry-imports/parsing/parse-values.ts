@@ -1,4 +1,4 @@
-import { normalizeTime } from '@relais/contracts';
+import { addCalendarDays, normalizeTime } from '@relais/contracts';
 import { formatISO, parse } from 'date-fns';
 import { enGB, fr } from 'date-fns/locale';
 
@@ -17,6 +17,9 @@ const DATE_FORMATS = [
 /** Puts a two-digit year between 2000 and 2099. */
 const REFERENCE_DATE = new Date(2050, 0, 1);
 const MIN_YEAR = 2000;
+/** An Excel date cell that lost its format shows the day count since this date. */
+const EXCEL_EPOCH = '1899-12-30';
+const EXCEL_SERIAL_PATTERN = /^[4-6]\d{4}$/;
 
 /** Removes what spreadsheets add around a number: `'0412`, `="0412"`, `412.0` and `1 412`. */
 export function parsePayrollNumber(text: string): string {
@@ -24,6 +27,7 @@ export function parsePayrollNumber(text: string): string {
 }
 
 export function parseWorkDate(text: string): string | undefined {
+  if (EXCEL_SERIAL_PATTERN.test(text)) return addCalendarDays(EXCEL_EPOCH, Number(text));
   const words = text
     .normalize()
     .replace(/[T ]00:00(?::00(?:\.0+)?)?Z?$/, '')

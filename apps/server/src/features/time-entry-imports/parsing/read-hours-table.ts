@@ -45,6 +45,25 @@ function pickFields(row: string[], { columnIndexes }: Header): FieldTexts {
   ) as FieldTexts;
 }
 
+/** A printed report repeats its header on each page, and has subtotals. */
+function isDataRow(cells: FieldTexts, headers: FieldTexts): boolean {
+  const isTotal = /^(?:sous[- ]|sub)?tota(?:l|ux)\b/i.test(cells.payrollNumber || cells.workDate);
+  return (
+    !isTotal &&
+    TIME_ENTRY_IMPORT_FIELDS.some((field) => cells[field] !== '' && cells[field] !== headers[field])
+  );
+}
+
+/** In a month-first file, `01/02/2027` would be misread without any error. One such date is a typo. */
+function assertDayFirstDates(rows: TableRow[]): void {
+  const hasDayFirstDate = rows.some(({ cells }) => /^(?:1[3-9]|[23]\d)[/.-]/.test(cells.workDate));
+  const [firstRow, secondRow] = rows.filter(({ cells }) =>
+    /^\d\d?[/.-](?:1[3-9]|[23]\d)[/.-]/.test(cells.workDate),
+  );
+  if (firstRow && secondRow && !hasDayFirstDate)
+    throw new TableError('month_first_dates', `${firstRow.line} (${firstRow.cells.workDate})`);
+}
+
 /** Throws a TableError when the file is not one table of hours within the row limit. */
 export async function readHoursTable(content: Buffer, contentType: string): Promise<HoursTable> {
   const fileRows = await readCells(content, contentType);
@@ -55,13 +74,11 @@ export async function readHoursTable(content: Buffer, contentType: string): Prom
   const rows: TableRow[] = [];
   for (const [rowIndex, fileRow] of fileRows.entries()) {
     const cells = pickFields(fileRow, header);
-    // A printed report repeats its header on each page.
-    const hasData = TIME_ENTRY_IMPORT_FIELDS.some(
-      (field) => cells[field] !== '' && cells[field] !== headers[field],
-    );
-    if (rowIndex > header.rowIndex && hasData) rows.push({ line: rowIndex + 1, cells });
+    if (rowIndex > header.rowIndex && isDataRow(cells, headers))
+      rows.push({ line: rowIndex + 1, cells });
     if (rows.length > MAX_TIME_ENTRY_IMPORT_ROW_COUNT) throw new TableError('too_many_rows');
   }
   if (rows.length === 0) throw new TableError('no_rows');
+  assertDayFirstDates(rows);
   return { headers, rows };
 }

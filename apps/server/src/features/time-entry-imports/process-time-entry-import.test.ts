@@ -56,6 +56,7 @@ describe('forms of one table', () => {
     ['empty rows', CSV.replaceAll('\n', '\n\n;;;;\n')],
     ['a total row', `${CSV}Total;;;;45`],
     ['an Excel serial date', CSV.replace('08/01/2027', '46395')],
+    ['full-width digits', CSV.replace('45', '４５')],
     ['an ISO date', CSV.replace('08/01/2027', '2027-01-08')],
     ['a two-digit year', CSV.replace('08/01/2027', '8/1/27')],
     ['a month name', CSV.replace('08/01/2027', 'vendredi 8 janvier 2027')],

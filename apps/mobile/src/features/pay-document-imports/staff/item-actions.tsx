@@ -39,6 +39,9 @@ export function ItemActions({ payImport, item, isViewed = false }: ItemActionsPr
   const { showError } = useToasts();
   const resolution = useApiMutation('resolvePayImportItem');
   const [isConfirmingAttachment, setIsConfirmingAttachment] = useState(false);
+  // A page with two numbers may hold two people's pay.
+  const needsViewing = item.errorCode === 'multiple_payroll_numbers' && !isViewed;
+  const canAssign = !!item.fileId && item.status !== 'discarded' && !needsViewing;
   const previousItem = payImport.items[payImport.items.indexOf(item) - 1];
 
   const resolveItem = (action: PayImportItemAction): Promise<void> =>
@@ -51,7 +54,7 @@ export function ItemActions({ payImport, item, isViewed = false }: ItemActionsPr
 
   return (
     <>
-      {!!item.fileId && item.status !== 'discarded' && (
+      {canAssign && (
         <AssignButtons importId={payImport.id} item={item} canChangeWorker={isViewed} />
       )}
       {listActions(item, isViewed).map((action) => (

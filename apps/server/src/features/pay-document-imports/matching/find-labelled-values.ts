@@ -40,16 +40,17 @@ function readColumnValues(
   const values: string[] = [];
   let previousBaseline = label.baseline;
   for (const line of linesBelow) {
-    const cell = line.find(
+    const cells = line.filter(
       ({ left, right, angleDegrees }) =>
         angleDegrees === label.angleDegrees && left < label.right && right > label.left,
     );
+    const [cell] = cells;
     if (!cell) continue;
-    const [value] = readDetachedValue(cell, valuePattern);
+    const cellValues = cells.flatMap((segment) => readDetachedValue(segment, valuePattern));
     const hasOwnLabel = line[line.indexOf(cell) - 1]?.text.endsWith(':');
     const isNear = previousBaseline - cell.baseline <= MAX_ROW_DISTANCE_EM * label.fontSize;
-    if (!value || hasOwnLabel || !isNear) break;
-    values.push(value);
+    if (cellValues.length === 0 || hasOwnLabel || !isNear) break;
+    values.push(...cellValues);
     previousBaseline = cell.baseline;
   }
   return values;
@@ -69,6 +70,16 @@ function readDetachedValues(
   return [...rowValues, ...readColumnValues(label, linesBelow, valuePattern)];
 }
 
+/** Tight column headers form one segment, in which only the label's own width is its column. */
+function cropSegmentStart(segment: TextSegment, startIndex: number): TextSegment {
+  const { text, left, right } = segment;
+  return {
+    ...segment,
+    text: text.slice(startIndex),
+    left: left + ((right - left) * startIndex) / text.length,
+  };
+}
+
 /** Returns every value that follows a label, or stands beside or under it. */
 export function findLabelledValues(layout: TextLayout, field: LabelledField): LabelledValue[] {
   return layout.flatMap((line, lineIndex) =>
@@ -76,7 +87,11 @@ export function findLabelledValues(layout: TextLayout, field: LabelledField): La
       [...segment.text.matchAll(field.labelPattern)].flatMap((label): LabelledValue[] => {
         const remainder = removeSeparator(segment.text.slice(label.index + label[0].length));
         if (remainder === '') {
-          return readDetachedValues(segment, layout.slice(lineIndex), field).map((text) => ({
+          return readDetachedValues(
+            cropSegmentStart(segment, label.index),
+            layout.slice(lineIndex),
+            field,
+          ).map((text) => ({
             text,
             isDetached: true,
             followingText: '',

@@ -85,6 +85,7 @@ describe('page text', () => {
     ['Matricules 0412 et 0388', 'multiple_payroll_numbers'],
     ['Matricule : 0412 Diallo Malik\n0388 Garnier Léa', 'multiple_payroll_numbers'],
     ['Matricule : 0412\nMme Léa GARNIER', 'name_mismatch'],
+    ['Matricule : 0388\nMalik Diallo, rue Garnier', 'name_mismatch'],
   ])('leaves %j to staff as %s', async (text, errorCode) => {
     expect(await matchPages([text])).toMatchObject([{ userId: null, errorCode }]);
   });
@@ -104,6 +105,16 @@ describe('page layout', () => {
         ['Coefficient', 50, 700],
         ['Matricule', 150, 700],
         ['Mois', 250, 700],
+      ],
+    ],
+    [
+      'tight column headers',
+      [
+        ['Coefficient', 50, 700],
+        ['Matricule', 101, 700],
+        ['388', 50, 686],
+        ['0412', 101, 686],
+        NAME_TEXT,
       ],
     ],
     [

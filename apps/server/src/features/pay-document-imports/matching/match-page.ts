@@ -46,8 +46,10 @@ function findNameError(
   const hasOtherName = ({ firstName, lastName }: PayrollWorker): boolean =>
     createNameKey(firstName + lastName) !== ownerKey;
   if (listedWorkers.some(hasOtherName)) return 'multiple_payroll_numbers';
-  if (nameKeys.has(createNameKey(owner.lastName))) return null;
-  return needsName || namedWorkers.some(hasOtherName) ? 'name_mismatch' : null;
+  const hasLastName = nameKeys.has(createNameKey(owner.lastName));
+  const hasBothNames = hasLastName && nameKeys.has(createNameKey(owner.firstName));
+  const isConfirmed = namedWorkers.some(hasOtherName) ? hasBothNames : hasLastName || !needsName;
+  return isConfirmed ? null : 'name_mismatch';
 }
 
 function contradictsFileName(

@@ -23,8 +23,8 @@ const IGNORED_WORD_PATTERN =
 /** By priority: `Jour` is the date only in a table without `Date`. */
 const HEADER_PATTERNS: Record<TimeEntryImportField, RegExp[]> = {
   payrollNumber: [
-    /^(?:n[oº]?|num|numero)?(?:matricule|matr?)(?:salarie|interimaire|paie)?$/,
-    /^(?:(?:payroll|employee|staff|worker)(?:number|no|id)|(?:n[oº]?|numero)salarie)$/,
+    /^(?:no?|num|numero)?(?:matricule|matr?)(?:salarie|interimaire|paie)?$/,
+    /^(?:(?:payroll|employee|staff|worker)(?:number|no|id)|(?:no?|numero)salarie)$/,
   ],
   workDate: [/^(?:work|shift)?date(?:travail|travaillee|jour|worked)?$/, /^(?:jour|journee|day)$/],
   startTime: [/^(?:(?:heure|h)?debut|start(?:time)?)$/, /^(?:heure)?(?:arrivee|entree)$/],
@@ -40,7 +40,7 @@ export interface Header {
 
 function matchColumns(row: string[]): Header['columnIndexes'] {
   const names = row.map((cell) =>
-    normalizeSearchText(cell)
+    normalizeSearchText(cell.normalize('NFKC'))
       .replace(IGNORED_WORD_PATTERN, '')
       .replace(/minutes$/, ''),
   );

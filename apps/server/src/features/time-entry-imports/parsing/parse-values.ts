@@ -29,7 +29,6 @@ export function parsePayrollNumber(text: string): string {
 export function parseWorkDate(text: string): string | undefined {
   if (EXCEL_SERIAL_PATTERN.test(text)) return addCalendarDays(EXCEL_EPOCH, Number(text));
   const words = text
-    .normalize()
     .replace(/[T ]00:00(?::00(?:\.0+)?)?Z?$/, '')
     .replace(/\b1er\b/, '1')
     .replace(/[\s/.,-]+/g, ' ');

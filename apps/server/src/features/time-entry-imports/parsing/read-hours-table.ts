@@ -36,7 +36,12 @@ function assertOneColumnPerField({ columnIndexes }: Header): void {
 
 /** Also removes invisible characters, and the NUL and lone surrogates that `jsonb` refuses. */
 function cleanCell(cell = ''): string {
-  return cell.replace(/\s+/g, ' ').slice(0, MAX_CELL_LENGTH).replace(/\p{C}/gu, '').trim();
+  return cell
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(/\p{C}/gu, '')
+    .trim();
 }
 
 function pickFields(row: string[], { columnIndexes }: Header): FieldTexts {

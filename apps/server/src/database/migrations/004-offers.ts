@@ -26,8 +26,9 @@ export const offersMigration = sql`
     requirements text[] not null,
     search_vector tsvector not null
   );
-  -- A search reads search_vector and never description, which is moved out of the row first.
-  alter table offers alter search_vector set storage main;
+  -- A search reads up to 1,001 rows. Storing description and search_vector out of line makes them
+  -- four times narrower.
+  alter table offers set (toast_tuple_target = 512), alter search_vector set storage external;
   create index on offers (created_at, id, latitude, longitude, sector, contract_type)
     where status = 'open';
   create index on offers (latitude, longitude, sector, contract_type) include (created_at, id)

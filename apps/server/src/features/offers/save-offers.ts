@@ -2,6 +2,7 @@ import type { Commune, CreateOfferRequest, OfferFields } from '@relais/contracts
 import type { Insertable } from 'kysely';
 
 import type { Transaction } from '../../database/create-database';
+import { listCellTerms } from './search/grid-cells';
 import { addVocabulary, extractSearchWords } from './search/vocabulary';
 import type { OffersTables } from './tables';
 
@@ -47,7 +48,7 @@ function convertFields(fields: LocatedFields): {
     weeklyMinutes: fields.weeklyMinutes ?? null,
     startDate: fields.startDate ?? null,
     // Normalized words hold only letters and digits, so this is a valid tsvector literal.
-    searchVector: words.join(' '),
+    searchVector: [...words, ...listCellTerms(commune)].join(' '),
   };
   return { columns, title, words };
 }

@@ -6,7 +6,7 @@ import { fetchPage } from '../../database/fetch-page';
 import { NotFoundError } from '../../http/errors';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { OFFER_CONTENT_COLUMNS, OFFER_TERMS_COLUMNS } from './offer-columns';
-import { resolveKeyword } from './search/resolve-keyword';
+import { buildTextQuery, extractKeywordWords, resolveKeyword } from './search/resolve-keyword';
 
 const APPLICATION_COUNT =
   sql<number>`(select count(*) from applications where offer_id = offers.id)`.as(
@@ -18,10 +18,10 @@ export async function listStaffOffers(
   staff: AuthenticatedUser,
   { status = 'open', keyword, cursor }: StaffOfferQuery,
 ): Promise<Page<StaffOfferSummary>> {
-  // The vocabulary holds the words of open offers only, so it cannot correct a search of closed ones.
-  const { textQuery } = await resolveKeyword(database, keyword, {
-    correctsTypos: status === 'open',
-  });
+  const textQuery =
+    status === 'open'
+      ? (await resolveKeyword(database, keyword)).textQuery
+      : buildTextQuery(extractKeywordWords(keyword));
   const offersQuery = database
     .selectFrom('offers')
     .select([...OFFER_TERMS_COLUMNS, 'createdAt', APPLICATION_COUNT])

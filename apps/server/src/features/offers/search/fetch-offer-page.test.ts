@@ -10,7 +10,7 @@ import { expect, it } from 'vitest';
 
 import { buildOfferRequest, createCandidate, testServer } from '../../../../test/fixtures';
 import { insertOffers } from '../save-offers';
-import { resolveKeyword } from './resolve-keyword';
+import { buildTextQuery, extractKeywordWords, resolveKeyword } from './resolve-keyword';
 import { buildDistanceKm } from './search-statement';
 
 const LYON = { latitude: 45.75, longitude: 4.85 };
@@ -45,9 +45,10 @@ async function insertOffersAroundLyon() {
   return communes;
 }
 
-/** The definition of a search: one statement, with no bounding box, count limit or trial radius. */
+/** The definition of a search: one statement, with no grid, word list, count limit or trial radius. */
 async function runPlainQuery({ keyword, contractType, radiusKm, sort, ...origin }) {
-  const { textQuery } = await resolveKeyword(testServer.database, keyword);
+  const { correctedKeyword } = await resolveKeyword(testServer.database, keyword);
+  const textQuery = buildTextQuery(extractKeywordWords(correctedKeyword ?? keyword));
   const { rows } = await sql`
     select id from offers
     where status = 'open' and ${buildDistanceKm(origin)} <= ${radiusKm} and contract_type = any(${contractType})

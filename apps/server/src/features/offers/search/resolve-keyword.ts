@@ -5,6 +5,7 @@ import type { Database } from '../../../database/create-database';
 import { extractSearchWords } from './vocabulary';
 
 const MAX_WORD_COUNT = 8;
+const MAX_COMPLETION_COUNT = 20;
 const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 6;
 /** In edits: a title word two edits away is preferred to a description word one edit away. */
@@ -46,20 +47,9 @@ function listSpellings(word: string): { spelling: string; distance: number }[] {
   ];
 }
 
-async function isKnownWord(database: Database, word: string): Promise<boolean> {
-  const match = await database
-    .selectFrom('offerWords')
-    .select('word')
-    .where((builder) => builder('word', 'like', `${word}%`).or('word', '=', getBaseForm(word)))
-    .limit(1)
-    .executeTakeFirst();
-  return match !== undefined;
-}
-
-/** Returns the nearest vocabulary word with the same initial when `word` matches nothing. */
+/** Returns the nearest vocabulary word with the same initial, or `word` when none is near. */
 async function correctWord(database: Database, word: string): Promise<string> {
   if (word.length < MIN_ONE_EDIT_LENGTH || /\d/.test(word)) return word;
-  if (await isKnownWord(database, word)) return word;
 
   const maxDistance = word.length < MIN_TWO_EDIT_LENGTH ? 1 : 2;
   const spellings = listSpellings(word).map(
@@ -81,18 +71,47 @@ async function correctWord(database: Database, word: string): Promise<string> {
   return rows[0]?.correction ?? word;
 }
 
+/**
+ * The same matches as buildTextQuery among open offers, or undefined when there is none. The text
+ * index skips through the entries of listed words, but reads all those of a prefix.
+ */
+async function expandWord(database: Database, word: string): Promise<string | undefined> {
+  const completions = await database
+    .selectFrom('offerWords')
+    .select('word')
+    .where((builder) => builder('word', 'like', `${word}%`).or('word', '=', getBaseForm(word)))
+    .limit(MAX_COMPLETION_COUNT + 1)
+    .execute();
+  if (completions.length === 0) return undefined;
+  if (completions.length > MAX_COMPLETION_COUNT) return buildTextQuery([word]);
+  return `(${completions.map((completion) => `'${completion.word}'`).join(' | ')})`;
+}
+
+async function resolveWord(
+  database: Database,
+  typedWord: string,
+): Promise<{ word: string; textQuery: string }> {
+  const textQuery = await expandWord(database, typedWord);
+  if (textQuery) return { word: typedWord, textQuery };
+  const word = await correctWord(database, typedWord);
+  return { word, textQuery: buildTextQuery([normalizeSearchText(word)]) };
+}
+
+export function extractKeywordWords(keyword = ''): string[] {
+  return extractSearchWords(keyword).slice(0, MAX_WORD_COUNT);
+}
+
+/** For open offers only: the vocabulary lacks the words of closed ones. */
 export async function resolveKeyword(
   database: Database,
-  keyword = '',
-  { correctsTypos = true } = {},
+  keyword?: string,
 ): Promise<ResolvedKeyword> {
-  const typedWords = extractSearchWords(keyword).slice(0, MAX_WORD_COUNT);
-  const words = correctsTypos
-    ? await Promise.all(typedWords.map((word) => correctWord(database, word)))
-    : typedWords;
+  const typedWords = extractKeywordWords(keyword);
+  const resolutions = await Promise.all(typedWords.map((word) => resolveWord(database, word)));
+  const words = resolutions.map(({ word }) => word);
   const isCorrected = words.some((word, index) => word !== typedWords[index]);
   return {
-    textQuery: buildTextQuery(words.map(normalizeSearchText)) || undefined,
+    textQuery: resolutions.map(({ textQuery }) => textQuery).join(' & ') || undefined,
     correctedKeyword: isCorrected ? words.join(' ') : null,
   };
 }

@@ -11,8 +11,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../database/create-database';
 import type { Tables } from '../../../database/tables';
 import { OFFER_TERMS_COLUMNS } from '../offer-columns';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { buildCellQuery, getBoundingBox } from './grid-cells';
 
 export interface OfferCriteria {
   origin: Position;
@@ -34,25 +33,29 @@ export function buildHasApplied(userId: string): RawBuilder<boolean> {
   return sql<boolean>`(offers.id in (select offer_id from applications where user_id = ${userId}))`;
 }
 
-/** The open offers that meet `criteria`. The bounding box lets the indexes serve the radius. */
+/** A superset of the circle that an index can serve: the text index when there is a keyword. */
+function buildIndexedCondition({
+  origin,
+  radiusKm,
+  textQuery,
+}: OfferCriteria): RawBuilder<boolean> {
+  const box = getBoundingBox(origin, radiusKm);
+  return textQuery
+    ? sql`search_vector @@ ${`(${textQuery}) & (${buildCellQuery(box)})`}::tsquery`
+    : sql`latitude between ${box.south} and ${box.north} and longitude between ${box.west} and ${box.east}`;
+}
+
+/** The open offers that meet `criteria`. */
 export function filterOffers(
   database: Database,
-  { origin, radiusKm, textQuery, sectors = [], contractTypes = [] }: OfferCriteria,
+  criteria: OfferCriteria,
 ): SelectQueryBuilder<Tables, 'offers', object> {
-  const latitudeDelta = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
-  const polewardLatitude = Math.min(Math.abs(origin.latitude) + latitudeDelta, 90);
-  const longitudeDelta = latitudeDelta / Math.cos(polewardLatitude * RADIANS_PER_DEGREE);
+  const { origin, radiusKm, sectors = [], contractTypes = [] } = criteria;
   return database
     .selectFrom('offers')
     .where('status', '=', 'open')
-    .where('latitude', '>=', origin.latitude - latitudeDelta)
-    .where('latitude', '<=', origin.latitude + latitudeDelta)
-    .where('longitude', '>=', origin.longitude - longitudeDelta)
-    .where('longitude', '<=', origin.longitude + longitudeDelta)
+    .where(buildIndexedCondition(criteria))
     .where(buildDistanceKm(origin), '<=', radiusKm)
-    .$if(!!textQuery, (query) =>
-      query.where('searchVector', '@@', sql<string>`${textQuery}::tsquery`),
-    )
     .$if(sectors.length > 0, (query) => query.where('sector', 'in', sectors))
     .$if(contractTypes.length > 0, (query) => query.where('contractType', 'in', contractTypes));
 }

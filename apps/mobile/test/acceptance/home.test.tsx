@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeDevice } from '../fakes/create-fake-device';
 import { renderApp, TABLET_WINDOW } from '../render-app';
 import { fillField, pressButton, pressControl } from '../user-actions';
 
@@ -56,6 +57,18 @@ describe('Home', () => {
     await renderApp({ device });
 
     expect(screen.getByText('20 h')).toBeOnTheScreen();
+  });
+
+  it('needs one request', async () => {
+    const device = createFakeDevice();
+    device.network.interceptRequest = (request, sendRequest) =>
+      request === 'GET /v1/home'
+        ? sendRequest()
+        : Promise.reject(new TypeError('Network request failed'));
+
+    await renderApp({ user: await server.createTempWorker({ workedMinutes: 20 * 60 }), device });
+
+    expect(await screen.findByText('20 h')).toBeOnTheScreen();
   });
 
   it('lets My file open offline without a previous visit', async () => {

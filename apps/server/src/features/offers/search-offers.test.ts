@@ -41,6 +41,7 @@ describe('keyword', () => {
     ['manoeuvre', 'Manœuvre'],
     ['prepa comm', 'Préparateur de commandes'],
     ['préparatrice de commande (H/F)', 'Préparateur de commandes'],
+    ['préparateur(trice)', 'Préparateur de commandes'],
     ['carriste', 'Cariste'],
     ['masson', 'Maçon'],
     ['soduer', 'Soudeur'],

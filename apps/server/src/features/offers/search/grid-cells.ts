@@ -4,10 +4,11 @@ import { EARTH_RADIUS_KM, type Position } from '@relais/contracts';
 // then intersects keyword and area, and PostgreSQL reads no row from another region.
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const COARSEST_CELLS_PER_DEGREE = 1;
+const COARSEST_CELLS_PER_DEGREE = 0.5;
 /** From the finest grid. */
-const GRID_CELLS_PER_DEGREE = [16, 4, COARSEST_CELLS_PER_DEGREE];
-const MAX_BOX_AREA_IN_CELLS = 30;
+const GRID_CELLS_PER_DEGREE = [8, 2, COARSEST_CELLS_PER_DEGREE];
+/** The index evaluates every term of the query for each candidate offer. */
+const MAX_BOX_AREA_IN_CELLS = 8;
 
 interface BoundingBox {
   south: number;

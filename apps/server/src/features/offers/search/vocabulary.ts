@@ -9,11 +9,14 @@ const STOP_WORDS = new Set(
   'a au aux d de des du en et f h l la le les ou par pour sur un une'.split(' '),
 );
 
-/** The distinct normalized words of `text`, without French stop words. */
+/** What remains of "ingénieur(e)" or "conducteur·trice" after the word itself. */
+const FEMININE_SUFFIXES = new Set(['e', 'ere', 'euse', 'ne', 'rice', 'se', 'trice']);
+
+/** The distinct normalized words of `text`, without French stop words or feminine suffixes. */
 export function extractSearchWords(text: string): string[] {
   const words = normalizeSearchText(text)
     .split(' ')
-    .filter((word) => word !== '' && !STOP_WORDS.has(word));
+    .filter((word) => word !== '' && !STOP_WORDS.has(word) && !FEMININE_SUFFIXES.has(word));
   return [...new Set(words.map((word) => word.slice(0, MAX_WORD_LENGTH)))];
 }
 

@@ -4,7 +4,8 @@ import packageJson from './package.json' with { type: 'json' };
 
 // @relais/contracts is TypeScript source, so it is bundled; other dependencies stay external.
 await build({
-  entryPoints: ['src/main.ts', 'src/cli.ts'],
+  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/features/payroll-exports/workbook-thread.js'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

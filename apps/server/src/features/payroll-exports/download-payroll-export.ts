@@ -11,13 +11,7 @@ import {
   type AdvanceExportKind,
   type ExportScope,
 } from './export-filters';
-import {
-  createDateCell,
-  createDecimalCell,
-  createTextCell,
-  writeWorkbook,
-  type ExportColumn,
-} from './write-workbook';
+import { writeWorkbook, type ExportColumn } from './write-workbook';
 
 // Files and headers are French in every locale, because payroll software maps them by name.
 const FILE_NAMES: Record<PayrollExportKind, string> = {
@@ -38,10 +32,10 @@ const WORKER_COLUMNS: ExportColumn<{
   firstName: string;
   branchName: string;
 }>[] = [
-  ['Matricule', 12, (row) => createTextCell(row.payrollNumber)],
-  ['Nom', 24, (row) => createTextCell(row.lastName)],
-  ['Prénom', 18, (row) => createTextCell(row.firstName)],
-  ['Agence', 20, (row) => createTextCell(row.branchName)],
+  ['Matricule', 12, 'text', (row) => row.payrollNumber],
+  ['Nom', 24, 'text', (row) => row.lastName],
+  ['Prénom', 18, 'text', (row) => row.firstName],
+  ['Agence', 20, 'text', (row) => row.branchName],
 ];
 
 async function writeHoursWorkbook(database: Database, scope: ExportScope): Promise<Buffer> {
@@ -69,14 +63,14 @@ async function writeHoursWorkbook(database: Database, scope: ExportScope): Promi
     .execute();
   return writeWorkbook('Heures', rows, [
     ...WORKER_COLUMNS,
-    ['Client', 26, (row) => createTextCell(row.clientName)],
-    ['Poste', 26, (row) => createTextCell(row.jobTitle)],
-    ['Date', 12, (row) => createDateCell(row.workDate)],
-    ['Début', 8, (row) => createTextCell(row.startTime)],
-    ['Fin', 8, (row) => createTextCell(row.endTime)],
-    ['Pause (minutes)', 16, (row) => row.breakMinutes],
-    ['Heures (centièmes)', 19, (row) => createDecimalCell(row.workedMinutes / 60)],
-    ['Taux horaire (€)', 16, (row) => createDecimalCell(row.hourlyRateCents / 100)],
+    ['Client', 26, 'text', (row) => row.clientName],
+    ['Poste', 26, 'text', (row) => row.jobTitle],
+    ['Date', 12, 'date', (row) => row.workDate],
+    ['Début', 8, 'text', (row) => row.startTime],
+    ['Fin', 8, 'text', (row) => row.endTime],
+    ['Pause (minutes)', 16, 'integer', (row) => row.breakMinutes],
+    ['Heures (centièmes)', 19, 'decimal', (row) => row.workedMinutes / 60],
+    ['Taux horaire (€)', 16, 'decimal', (row) => row.hourlyRateCents / 100],
   ]);
 }
 
@@ -103,14 +97,10 @@ async function writeAdvancesWorkbook(
     .execute();
   return writeWorkbook('Acomptes', rows, [
     ...WORKER_COLUMNS,
-    ['Montant (€)', 13, (row) => createDecimalCell(row.amountCents / 100)],
-    ['Demandé le', 13, (row) => createDateCell(row.requestDate)],
-    [
-      kind === 'advances_to_pay' ? 'Accordé le' : 'Versé le',
-      13,
-      (row) => createDateCell(row.statusDate),
-    ],
-    ['Référence', 38, (row) => createTextCell(row.id)],
+    ['Montant (€)', 13, 'decimal', (row) => row.amountCents / 100],
+    ['Demandé le', 13, 'date', (row) => row.requestDate],
+    [kind === 'advances_to_pay' ? 'Accordé le' : 'Versé le', 13, 'date', (row) => row.statusDate],
+    ['Référence', 38, 'text', (row) => row.id],
   ]);
 }
 

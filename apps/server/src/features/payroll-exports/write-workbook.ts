@@ -1,35 +1,34 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import limitConcurrency from 'p-limit';
+
+// build.ts writes a file of the same name beside the bundle.
+const THREAD_URL = new URL('./workbook-thread.js', import.meta.url);
+
+// A thread holds its whole workbook in memory.
+const runWithThreadSlot = limitConcurrency(1);
 
 export type ExportColumn<Row> = [
   header: string,
   characterWidth: number,
-  createCell: (row: Row) => Cell,
+  cellType: 'text' | 'date' | 'integer' | 'decimal',
+  getValue: (row: Row) => string | number | null,
 ];
 
-/** A text cell keeps leading zeros and is never evaluated; the `@` format keeps it so when edited. */
-export function createTextCell(text: string | null): Cell {
-  return text === null ? null : { type: String, value: text, format: '@' };
-}
-
-export function createDateCell(date: string | null): Cell {
-  return date === null ? null : { type: Date, value: new Date(date), format: 'dd/mm/yyyy' };
-}
-
-/** Excel shows the separators of the reader's language. */
-export function createDecimalCell(value: number): Cell {
-  return { type: Number, value, format: '#,##0.00' };
-}
-
+/** Runs in a worker thread: the library is synchronous, and takes seconds for 30,000 rows. */
 export function writeWorkbook<Row>(
   sheetName: string,
   rows: Row[],
   columns: ExportColumn<NoInfer<Row>>[],
 ): Promise<Buffer> {
-  const headerRow = columns.map(([header]): Cell => ({ value: header, fontWeight: 'bold' }));
-  const dataRows = rows.map((row) => columns.map(([, , createCell]) => createCell(row)));
-  return writeXlsxFile([headerRow, ...dataRows], {
-    sheet: sheetName,
-    columns: columns.map(([, width]) => ({ width })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const workerData = {
+    sheetName,
+    columns: columns.map(([header, width, cellType]) => ({ header, width, cellType })),
+    rows: rows.map((row) => columns.map(([, , , getValue]) => getValue(row))),
+  };
+  return runWithThreadSlot(async () => {
+    const [content] = await once(new Worker(THREAD_URL, { workerData, execArgv: [] }), 'message');
+    return Buffer.from(content as Uint8Array);
+  });
 }

@@ -2,6 +2,7 @@ import { addCalendarDays, getNextReminderDate } from '@relais/contracts';
 import { sql, type NotNull } from 'kysely';
 
 import type { Transaction } from '../../database/create-database';
+import { runInBatches } from '../../database/run-in-batches';
 import type { Job } from '../../jobs/job';
 import { getLocalDate } from '../../time-zones';
 import { notifyUser } from '../notifications/notify-user';
@@ -48,11 +49,8 @@ export const notifyDocumentExpiryJob: Job = {
   name: 'notify_document_expiry',
   schedule: '0 11 * * *',
   async runJob({ database, clock }) {
-    let processedCount: number;
-    do {
-      processedCount = await database
-        .transaction()
-        .execute((transaction) => notifyDueBatch(transaction, clock.getCurrentTime()));
-    } while (processedCount === BATCH_SIZE);
+    await runInBatches(database, BATCH_SIZE, (transaction) =>
+      notifyDueBatch(transaction, clock.getCurrentTime()),
+    );
   },
 };

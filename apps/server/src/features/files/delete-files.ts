@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import type { Transaction } from '../../database/create-database';
+import { runInBatches } from '../../database/run-in-batches';
 import { enqueueJob, type Job } from '../../jobs/job';
 
 export const UNREFERENCED_RETENTION_DAYS = 7;
@@ -53,11 +54,8 @@ export const deleteUnreferencedFilesJob: Job = {
   schedule: '20 2 * * *',
   async runJob({ database, clock }) {
     const createdBefore = subDays(clock.getCurrentTime(), UNREFERENCED_RETENTION_DAYS);
-    let deletedCount: number;
-    do {
-      deletedCount = await database
-        .transaction()
-        .execute((transaction) => deleteUnreferencedBatch(transaction, createdBefore));
-    } while (deletedCount === BATCH_SIZE);
+    await runInBatches(database, BATCH_SIZE, (transaction) =>
+      deleteUnreferencedBatch(transaction, createdBefore),
+    );
   },
 };

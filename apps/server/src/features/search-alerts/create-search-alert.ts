@@ -18,8 +18,8 @@ import { lockUser } from '../auth/staff-access';
 import { COMMUNE_COLUMNS } from '../communes/get-commune';
 import { resolveSearchArea } from '../offers/search/search-area';
 import { buildDistanceKm } from '../offers/search/search-statement';
-import { getLastOfferSequenceNumber } from './get-last-offer-sequence-number';
 import { getSearchAlert, listSearchAlerts } from './list-search-alerts';
+import { getLastOfferSequenceNumber } from './offer-sequence-numbers';
 
 type AlertCriteria = Omit<SearchAlert, 'id'>;
 

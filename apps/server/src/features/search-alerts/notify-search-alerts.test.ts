@@ -1,12 +1,25 @@
 import { expect, it } from 'vitest';
 
 import {
+  buildOfferRequest,
   createCandidate,
   createOffer,
   createSearchAlert,
+  runDuringTransaction,
   runSearchAlertsJob,
   testServer,
 } from '../../../test/fixtures';
+import { getCommune } from '../communes/get-commune';
+import { insertOffers } from '../offers/save-offers';
+
+/** Shares no word with the default offer, whose transaction locks its vocabulary rows. */
+const UNRELATED_OFFER = {
+  title: 'Maçon',
+  clientName: 'Batiro',
+  description: 'Chantier',
+  requirements: [],
+  communeCode: '75056',
+};
 
 async function createSubscriber(search) {
   const candidate = await createCandidate();
@@ -128,4 +141,17 @@ it('sends nothing to a user whose deletion is pending', async () => {
     .select('id')
     .where('category', '=', 'offers');
   expect(await query.execute()).toEqual([]);
+});
+
+it('counts an offer whose transaction commits after that of a later offer', async () => {
+  const user = await createSubscriber();
+  const commune = await getCommune(testServer.database, '69123');
+  const offer = buildOfferRequest({ commune, createdAt: testServer.clock.getCurrentTime() });
+
+  await runDuringTransaction(
+    (transaction) => insertOffers(transaction, [offer]),
+    () => createOffer(UNRELATED_OFFER).then(runSearchAlertsJob),
+  );
+
+  expect(await listNotifications(user)).toMatchObject([{ title: '1 nouvelle offre' }]);
 });

@@ -8,13 +8,14 @@ import {
 import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/create-database';
+import { runInBatches } from '../../database/run-in-batches';
 import type { Job } from '../../jobs/job';
 import { getLocalDate } from '../../time-zones';
 import { notifyUser, type NotificationContent } from '../notifications/notify-user';
 import { resolveKeyword } from '../offers/search/resolve-keyword';
 import { filterOffers } from '../offers/search/search-statement';
-import { getLastOfferSequenceNumber } from './get-last-offer-sequence-number';
 import { SEARCH_ALERT_COLUMNS } from './list-search-alerts';
+import { getCommittedOfferSequenceNumber } from './offer-sequence-numbers';
 
 const BATCH_SIZE = 100;
 
@@ -58,8 +59,11 @@ async function countNewOffers(
 }
 
 /** The row lock and `nextCheckDate` give each alert one check a day, whatever runs the job. */
-async function checkDueAlerts(transaction: Transaction, currentTime: Date): Promise<number> {
-  const lastOfferSequenceNumber = await getLastOfferSequenceNumber(transaction);
+async function checkDueAlerts(
+  transaction: Transaction,
+  maxSequenceNumber: number,
+  currentTime: Date,
+): Promise<number> {
   const alerts = await transaction
     .selectFrom('searchAlerts')
     .select(SEARCH_ALERT_COLUMNS)
@@ -79,13 +83,15 @@ async function checkDueAlerts(transaction: Transaction, currentTime: Date): Prom
 
   for (const alert of alerts) {
     const nextCheckDate = addCalendarDays(getLocalDate(currentTime, alert.timeZone), 1);
+    // An alert created while the job runs is already past maxSequenceNumber.
+    const lastOfferSequenceNumber = Math.max(alert.lastOfferSequenceNumber, maxSequenceNumber);
     await transaction
       .updateTable('searchAlerts')
       .set({ lastOfferSequenceNumber, nextCheckDate })
       .where('id', '=', alert.id)
       .execute();
     if (alert.deletionRequestedAt) continue;
-    const offerCount = await countNewOffers(transaction, alert, lastOfferSequenceNumber);
+    const offerCount = await countNewOffers(transaction, alert, maxSequenceNumber);
     if (offerCount > 0)
       await notifyUser(
         transaction,
@@ -103,11 +109,9 @@ export const notifySearchAlertsJob: Job = {
   schedule: '0 16 * * *',
   async runJob({ database, clock }) {
     const currentTime = clock.getCurrentTime();
-    let checkedCount = BATCH_SIZE;
-    while (checkedCount === BATCH_SIZE) {
-      checkedCount = await database
-        .transaction()
-        .execute((transaction) => checkDueAlerts(transaction, currentTime));
-    }
+    const maxSequenceNumber = await getCommittedOfferSequenceNumber(database);
+    await runInBatches(database, BATCH_SIZE, (transaction) =>
+      checkDueAlerts(transaction, maxSequenceNumber, currentTime),
+    );
   },
 };

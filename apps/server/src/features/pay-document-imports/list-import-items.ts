@@ -9,6 +9,11 @@ import type { PayImportItemRow, PayImportRow } from './tables';
 type SelectedRow = PayImportItemRow & Pick<PayImportItem, 'user'> & { isPublished: boolean };
 export type ReviewedItem = PayImportItem & Pick<PayImportItemRow, 'isDuplicateAccepted'>;
 
+/** A condition on `users`: an automatic match lasts while the worker has the item's number. */
+const IS_MATCH_CURRENT = sql<boolean>`(
+  match_source = 'staff' or upper(ltrim(payroll_number, '0')) = upper(ltrim(payroll_numbers[1], '0'))
+)`;
+
 /** Matches the items whose worker already has this document: same period, or same assignment. */
 export function matchPublishedItems({ kind, period }: PayImportRow): RawBuilder<boolean> {
   const isSameDocument =
@@ -60,7 +65,7 @@ function classifyItem(
   isOriginal: boolean,
 ): { status: PayImportItem['status']; errorCode?: PayImportItemErrorCode } {
   if (row.isDiscarded) return { status: 'discarded' };
-  // Without an errorCode, the worker left the staff member's branches after the match.
+  // Without an errorCode, the worker's branch or payroll number changed after the match.
   if (!row.user)
     return { status: 'unmatched', errorCode: row.errorCode ?? 'unknown_payroll_number' };
   if (kind === 'certificate' && !row.assignmentId)
@@ -91,7 +96,8 @@ export async function listImportItems(
           .selectFrom('users')
           .select(['users.id', 'firstName', 'lastName', 'payrollNumber'])
           .whereRef('users.id', '=', 'payImportItems.userId')
-          .where('branchId', 'in', staff.staffBranchIds),
+          .where('branchId', 'in', staff.staffBranchIds)
+          .where(IS_MATCH_CURRENT),
       ).as('user'),
     ])
     .where('importId', '=', payImport.id)

@@ -70,6 +70,16 @@ it.each([
   expect((await importPages([text])).items).toMatchObject([{ netPayCents }]);
 });
 
+it('matches nobody with consecutively numbered scans', async () => {
+  await createTempWorker({ payrollNumber: '0412' });
+  const content = await createPdf({ pageTexts: [''] });
+  const scans = ['0411.pdf', '0412.pdf'].map((fileName) => ({ fileName, content }));
+
+  const { items } = await importPages([''], { fileIds: await uploadPayImportFiles(staff, scans) });
+
+  expect(items).toMatchObject([{ user: null }, { user: null, errorCode: 'name_mismatch' }]);
+});
+
 it('lists the workers with hours and no slip', async () => {
   await createTempWorker({ payrollNumber: '0412', workedMinutes: 420 });
   const worker = await createTempWorker({ payrollNumber: '0388', workedMinutes: 420 });

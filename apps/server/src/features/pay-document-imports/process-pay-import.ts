@@ -1,5 +1,6 @@
 import { MAX_PAY_IMPORT_PAGE_COUNT } from '@relais/contracts';
 
+import type { Database } from '../../database/create-database';
 import type { Job } from '../../jobs/job';
 import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
@@ -7,6 +8,7 @@ import { readStoredContent } from '../files/store-file';
 import { loadPayrollWorkers } from '../people/load-payroll-workers';
 import { deleteSources } from './delete-pay-import';
 import { selectPayImport } from './import-rows';
+import { collectFileNameNumbers, type FileNameContext } from './matching/parse-file-name';
 import { WorkerIndex } from './matching/worker-index';
 import { countPdfPages } from './pdf/read-pdf';
 import { splitSource, type CountedSource } from './split-source';
@@ -64,17 +66,35 @@ function refuseSources(
   });
 }
 
+async function loadFileNameContext(
+  database: Database,
+  { id, staffId, period }: PayImportRow,
+  sources: CountedSource[],
+): Promise<FileNameContext> {
+  const earlierSources = await database
+    .selectFrom('payImportItems')
+    .select('sourceFileName as fileName')
+    .where('importId', '=', id)
+    .execute();
+  const fileNames = [...earlierSources, ...sources].map(({ fileName }) => fileName);
+  return {
+    period,
+    workers: new WorkerIndex(await loadPayrollWorkers(database, staffId)),
+    fileNameNumbers: collectFileNameNumbers(fileNames),
+  };
+}
+
 async function splitSources(
   services: Services,
   payImport: PayImportRow,
   sources: CountedSource[],
 ): Promise<void> {
   const { database } = services;
-  const workers = new WorkerIndex(await loadPayrollWorkers(database, payImport.staffId));
+  const context = await loadFileNameContext(database, payImport, sources);
   for (const source of sources) {
     const isDeleted = !(await selectPayImport(database, payImport.id).executeTakeFirst());
     if (isDeleted) return;
-    await splitSource(services, payImport, source, workers);
+    await splitSource(services, payImport.id, source, context);
   }
   await database
     .updateTable('payImports')

@@ -99,6 +99,15 @@ describe('publication', () => {
     await expectOneSlipEach();
   });
 
+  it('withholds a slip from a worker whose payroll number changed after the match', async () => {
+    const payImport = await importPages([MALIK_PAGE]);
+    await staff.client.updatePerson({ params: { id: malik.id }, body: { payrollNumber: '0421' } });
+
+    await publishImport(payImport);
+
+    expect(await readDocuments(malik)).toEqual([]);
+  });
+
   it('keeps an unresolved item in an import that can be reopened', async () => {
     const { id, items } = await publishImport(await importPages([MALIK_PAGE, 'Matricule : 0999']));
 

@@ -18,6 +18,7 @@ export const payDocumentImportsFeature: Feature = {
     }),
     implementRoute(apiRoutes.listPayImports, async ({ services, user }) => ({
       items: await listUnfinishedPayImports(services, user.id),
+      nextCursor: null,
     })),
     implementRoute(apiRoutes.getPayImport, ({ services, user, params }) =>
       getPayImport(services, user, params.id),

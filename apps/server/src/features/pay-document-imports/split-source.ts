@@ -5,10 +5,9 @@ import { deleteFiles } from '../files/delete-files';
 import { readStoredContent } from '../files/store-file';
 import { findItemAssignmentId, selectPayImport } from './import-rows';
 import { matchFile, type PageGroup, type SourceFile } from './matching/match-file';
-import type { WorkerIndex } from './matching/worker-index';
+import type { FileNameContext } from './matching/parse-file-name';
 import { extractPages, loadSplittablePdf } from './pdf/extract-pages';
 import { storeItemFile } from './store-item-file';
-import type { PayImportRow } from './tables';
 
 const PROGRESS_INTERVAL_PAGE_COUNT = 20;
 const UNREADABLE_ITEM_COLUMNS = {
@@ -80,9 +79,9 @@ function saveItem(
 /** Turns an uploaded file into items, then deletes it. */
 export async function splitSource(
   services: Services,
-  { id: importId, period }: PayImportRow,
+  importId: string,
   source: CountedSource,
-  workers: WorkerIndex,
+  context: FileNameContext,
 ): Promise<void> {
   const { database, logger } = services;
   const file = { ...source, content: await readStoredContent(services, source.storageKey) };
@@ -98,7 +97,7 @@ export async function splitSource(
   }
 
   const extractGroup = createGroupExtractor(file);
-  for (const group of await matchFile(file, { period, workers, onPageRead: saveProgress })) {
+  for (const group of await matchFile(file, { ...context, onPageRead: saveProgress })) {
     const content = await extractGroup(group).catch((error: Error) => {
       logger.warn(
         { importId },

@@ -1,6 +1,4 @@
-import { array, object } from 'yup';
-
-import { idParamsSchema } from '../../api/common-schemas';
+import { createPageSchema, idParamsSchema } from '../../api/common-schemas';
 import { defineRoute } from '../../api/route';
 import {
   assignPayImportItemSchema,
@@ -32,7 +30,7 @@ export const payDocumentImportsRoutes = {
     summary: "List the staff member's unfinished imports, newest first",
     allowedRoles: ['staff'],
     topics: ['imports'],
-    response: object({ items: array(payImportSummarySchema).required() }),
+    response: createPageSchema(payImportSummarySchema),
   }),
   getPayImport: defineRoute({
     method: 'GET',

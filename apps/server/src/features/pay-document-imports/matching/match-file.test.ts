@@ -10,7 +10,7 @@ const WORKERS = [
   { id: 'lea', payrollNumber: '0388', firstName: 'Léa', lastName: 'Garnier' },
   { id: 'fatou', payrollNumber: 'LY-0077', firstName: 'Fatou', lastName: 'N’Diaye' },
   // Numbers that also occur in dates, amounts, postcodes and file counters.
-  ...['1', '12', '0047', '0101', '1226', '2026', '69003', '202612'].map((payrollNumber) => ({
+  ...['1', '12', '0047', '0101', '205', '1226', '2026', '69003', '202612'].map((payrollNumber) => ({
     id: payrollNumber,
     payrollNumber,
     firstName: 'Malik',
@@ -20,7 +20,7 @@ const WORKERS = [
 const workers = new WorkerIndex(
   new Map(WORKERS.map((worker) => [normalizePayrollNumber(worker.payrollNumber), worker])),
 );
-const OPTIONS = { period: '2026-12', workers };
+const OPTIONS = { period: '2026-12', workers, fileNameNumbers: new Set() };
 const NAME_TEXT = ['M. DIALLO Malik', 350, 500];
 
 async function matchPages(pageTexts, fileName = 'paie.pdf') {
@@ -181,6 +181,8 @@ describe('file name', () => {
     'DIALLO_1.pdf',
     'scan_0047.pdf',
     'bulletin_101.pdf',
+    'bulletin_205.pdf',
+    '0001.pdf',
     'agence 69003.pdf',
     '0412_0388.pdf',
   ])('matches nobody with a scan named %s', async (fileName) => {
@@ -196,7 +198,11 @@ describe('file name', () => {
     },
   );
 
-  it('distrusts the name for a blank page when another page contradicts it', async () => {
+  it("matches a possible file counter when the page has its worker's name", async () => {
+    expect(await matchPages(['M. DIALLO'], 'bulletin_205.pdf')).toMatchObject([{ userId: '205' }]);
+  });
+
+  it('ignores the file name for a blank page when another page contradicts it', async () => {
     const groups = await matchPages(['Matricule : 0388', ''], '0412.pdf');
 
     expect(groups.map(({ userId }) => userId)).toEqual([null, null]);

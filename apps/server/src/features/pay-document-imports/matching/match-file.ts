@@ -2,8 +2,7 @@ import { normalizePayrollNumber } from '@relais/contracts';
 
 import { readPageLayouts } from '../pdf/read-pdf';
 import { matchPage, type PageMatch } from './match-page';
-import { parseFileName } from './parse-file-name';
-import type { WorkerIndex } from './worker-index';
+import { parseFileName, type FileNameContext } from './parse-file-name';
 
 /** A longer file is a payroll run, whose name identifies no worker. */
 const MAX_PERSONAL_FILE_PAGE_COUNT = 10;
@@ -19,9 +18,7 @@ export interface SourceFile {
   pageCount: number;
 }
 
-interface MatchOptions {
-  period: string;
-  workers: WorkerIndex;
+interface MatchOptions extends FileNameContext {
   onPageRead?: (readPageCount: number) => Promise<void>;
 }
 
@@ -72,15 +69,15 @@ function revokeFileNameMatches(pages: PageMatch[]): PageMatch[] {
 /** Finds the owner of each page, and groups the consecutive pages that carry one number. */
 export async function matchFile(
   { fileName, content, pageCount }: SourceFile,
-  { period, workers, onPageRead }: MatchOptions,
+  { onPageRead, ...context }: MatchOptions,
 ): Promise<PageGroup[]> {
   const fileNameEvidence =
     pageCount <= MAX_PERSONAL_FILE_PAGE_COUNT
-      ? parseFileName(fileName, period, workers)
-      : { payrollNumbers: [], namedWorkers: [], isConclusive: false };
+      ? parseFileName(fileName, context)
+      : { payrollNumbers: [], namedWorkers: [], isConclusive: false, needsName: false };
   const pages: PageMatch[] = [];
   for await (const layout of readPageLayouts(content)) {
-    pages.push(matchPage(layout, fileNameEvidence, workers));
+    pages.push(matchPage(layout, fileNameEvidence, context.workers));
     await onPageRead?.(pages.length);
   }
   return groupPages(revokeFileNameMatches(pages));

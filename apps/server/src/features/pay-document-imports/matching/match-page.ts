@@ -77,7 +77,7 @@ export function matchPage(
   const fields = readPayslipFields(layout);
   const names = readPageNames(layout, workers);
   const usesFileName = fields.payrollNumbers.length === 0 && fileName.isConclusive;
-  const { payrollNumbers } = usesFileName ? fileName : fields;
+  const { payrollNumbers, needsName } = usesFileName ? fileName : fields;
   const numberedWorkers = payrollNumbers.flatMap((number) => workers.findByNumber(number) ?? []);
   const [owner] = numberedWorkers;
 
@@ -86,7 +86,7 @@ export function matchPage(
     if (payrollNumbers.length > 1) return 'multiple_payroll_numbers';
     if (!owner) return 'unknown_payroll_number';
     if (contradictsFileName(owner, fileName, workers)) return 'file_name_conflict';
-    return findNameError(owner, names, fields.needsName);
+    return findNameError(owner, names, needsName);
   }
 
   const errorCode = findError();

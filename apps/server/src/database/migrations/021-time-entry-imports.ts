@@ -20,6 +20,7 @@ export const timeEntryImportsMigration = sql`
     shift jsonb,
     outcome text not null check (outcome in ('creation', 'approval', 'duplicate', 'refusal')),
     refusal jsonb,
+    exceeded_limits text[] not null,
     primary key (import_id, line)
   );
   create index on time_entry_import_rows (import_id, (refusal is null), line);

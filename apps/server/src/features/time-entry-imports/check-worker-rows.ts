@@ -2,7 +2,11 @@ import {
   addCalendarDays,
   isDateInPeriod,
   isSameShift,
+  sumWorkedMinutes,
+  WORK_TIME_LIMIT_MINUTES,
+  WORK_TIME_LIMITS,
   type TimeEntryImportField,
+  type WorkTimeLimit,
 } from '@relais/contracts';
 import { sql } from 'kysely';
 
@@ -30,7 +34,7 @@ type RowOutcome =
   | { outcome: 'approval'; timeEntryId: string }
   | { outcome: 'duplicate' }
   | { outcome: 'refusal'; refusal: RowRefusal };
-export type CheckedRow = ParsedRow & RowOutcome;
+export type CheckedRow = ParsedRow & RowOutcome & { exceededLimits: WorkTimeLimit[] };
 
 /** A stored entry, or an earlier row of the file, which has no id. */
 type KnownEntry = ResolvedShift & Pick<TimeEntryRow, 'status'> & { id?: string };
@@ -74,6 +78,17 @@ function applyShift(
   return { outcome: 'creation', assignment };
 }
 
+function listShiftExceededLimits(
+  { workDate, weekStart }: ResolvedShift,
+  entriesByWeek: Map<string, KnownEntry[]>,
+): WorkTimeLimit[] {
+  const weekly = entriesByWeek.get(weekStart) ?? [];
+  const entriesByLimit = { weekly, daily: weekly.filter((entry) => entry.workDate === workDate) };
+  return WORK_TIME_LIMITS.filter(
+    (limit) => sumWorkedMinutes(entriesByLimit[limit]) > WORK_TIME_LIMIT_MINUTES[limit],
+  );
+}
+
 /** Checks one worker's rows, in order, against their assignments, their hours and each other. */
 export async function checkWorkerRows(
   database: Database,
@@ -103,5 +118,14 @@ export async function checkWorkerRows(
     entriesByDate: groupItems(entries, ({ workDate }) => workDate),
     today,
   };
-  return rows.map((row) => ({ ...row, ...applyShift(row.shift, records) }));
+  const appliedRows = rows.map((row) => ({ ...row, ...applyShift(row.shift, records) }));
+  const entriesByWeek = groupItems(
+    [...records.entriesByDate.values()].flat(),
+    ({ weekStart }) => weekStart,
+  );
+  return appliedRows.map((row) => ({
+    ...row,
+    exceededLimits:
+      row.outcome === 'refusal' ? [] : listShiftExceededLimits(row.shift, entriesByWeek),
+  }));
 }

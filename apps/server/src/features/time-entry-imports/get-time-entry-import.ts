@@ -45,12 +45,13 @@ export async function getTimeEntryImport(
     status,
     ...failure,
     ...(publishedTotals ?? (await sumPreviewRows(database, id))),
-    ...mapPage(page, ({ line, outcome, user, shift, refusal, cells }) => ({
+    ...mapPage(page, ({ line, outcome, user, shift, refusal, cells, exceededLimits }) => ({
       id: String(line),
       line,
       outcome,
       user,
       userId: user?.id,
+      exceededLimits,
       ...shift,
       ...(refusal && {
         errorCode: refusal.errorCode,

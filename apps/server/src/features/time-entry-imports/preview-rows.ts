@@ -20,15 +20,18 @@ export async function savePreviewRows(
           line: row.line,
           userId: row.userId,
           outcome: row.outcome,
+          exceededLimits: row.exceededLimits,
           cells: JSON.stringify(row.cells),
           shift: row.shift && JSON.stringify(row.shift),
           refusal: row.outcome === 'refusal' ? JSON.stringify(row.refusal) : null,
         })),
       )
       .onConflict((conflict) =>
-        conflict
-          .columns(['importId', 'line'])
-          .doUpdateSet({ outcome: sql`excluded.outcome`, refusal: sql`excluded.refusal` }),
+        conflict.columns(['importId', 'line']).doUpdateSet({
+          outcome: sql`excluded.outcome`,
+          refusal: sql`excluded.refusal`,
+          exceededLimits: sql`excluded.exceeded_limits`,
+        }),
       )
       .execute();
   }

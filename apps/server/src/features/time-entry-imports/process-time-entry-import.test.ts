@@ -97,6 +97,31 @@ describe('forms of one table', () => {
   });
 });
 
+describe('warnings', () => {
+  it.each([
+    ['16:00', []],
+    ['16:01', ['weekly']],
+  ])('after 40 stored hours, flags 08:00 to %s with %j', async (endTime, exceededLimits) => {
+    await createTempWorker({ payrollNumber: '0388', workedMinutes: 40 * 60 });
+
+    const { items } = await importTimeEntries(
+      staff,
+      createHoursCsv(`388;08/01/2027;8h;${endTime};0`),
+    );
+
+    expect(items).toMatchObject([{ outcome: 'creation', exceededLimits }]);
+  });
+
+  it('flags only the rows of a day whose shifts total over 10 hours', async () => {
+    const { items } = await importTimeEntries(
+      staff,
+      createHoursCsv('412;07/01/2027;6h;12h;0', '412;07/01/2027;14h;19h;0', ROW.join(';')),
+    );
+
+    expect(items.map(({ exceededLimits }) => exceededLimits)).toEqual([['daily'], ['daily'], []]);
+  });
+});
+
 describe('refused rows', () => {
   it.each([
     ['Matricule', '0999', 'unknown_payroll_number'],

@@ -50,7 +50,7 @@ async function refreshWorkerRows(
         previewRows,
         getLocalDate(currentTime, worker.timeZone),
       )
-    : previewRows.map((row) => ({ ...row, ...UNKNOWN_WORKER_OUTCOME }));
+    : previewRows.map((row) => ({ ...row, ...UNKNOWN_WORKER_OUTCOME, exceededLimits: [] }));
   await savePreviewRows(
     transaction,
     importId,

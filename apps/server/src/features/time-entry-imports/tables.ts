@@ -1,4 +1,9 @@
-import type { TimeEntryImport, TimeEntryImportField, TimeEntryImportItem } from '@relais/contracts';
+import type {
+  TimeEntryImport,
+  TimeEntryImportField,
+  TimeEntryImportItem,
+  WorkTimeLimit,
+} from '@relais/contracts';
 import type { Selectable } from 'kysely';
 
 import type { Json, Timestamp } from '../../database/column-types';
@@ -39,6 +44,7 @@ export interface TimeEntryImportsTables {
     shift: Json<ResolvedShift> | null;
     outcome: TimeEntryImportItem['outcome'];
     refusal: Json<RowRefusal> | null;
+    exceededLimits: WorkTimeLimit[];
   };
 }
 

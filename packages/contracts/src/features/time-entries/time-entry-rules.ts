@@ -8,8 +8,13 @@ import {
 } from '../assignments';
 import type { TimeEntry } from './schemas';
 
-export const DAILY_LIMIT_MINUTES = 10 * 60;
-export const WEEKLY_LIMIT_MINUTES = 48 * 60;
+export const WORK_TIME_LIMITS = ['daily', 'weekly'] as const;
+export type WorkTimeLimit = (typeof WORK_TIME_LIMITS)[number];
+
+export const WORK_TIME_LIMIT_MINUTES: Record<WorkTimeLimit, number> = {
+  daily: 10 * 60,
+  weekly: 48 * 60,
+};
 
 /** Minutes worked at one rate. */
 export type PayLine = Pick<TimeEntry, 'workedMinutes' | 'hourlyRateCents'>;
@@ -57,13 +62,13 @@ export function calculatePayCents(payLines: PayLine[], sharePercent = 100): numb
 /** The limits that one week's counted entries exceed. They warn and never block. */
 export function listExceededLimits(
   timeEntries: Pick<TimeEntry, 'workDate' | 'workedMinutes'>[],
-): ('daily' | 'weekly')[] {
+): WorkTimeLimit[] {
   const getDayMinutes = (date: string): number =>
     sumWorkedMinutes(timeEntries.filter(({ workDate }) => workDate === date));
-  const limits: ('daily' | 'weekly')[] = [];
-  if (timeEntries.some(({ workDate }) => getDayMinutes(workDate) > DAILY_LIMIT_MINUTES))
+  const limits: WorkTimeLimit[] = [];
+  if (timeEntries.some(({ workDate }) => getDayMinutes(workDate) > WORK_TIME_LIMIT_MINUTES.daily))
     limits.push('daily');
-  if (sumWorkedMinutes(timeEntries) > WEEKLY_LIMIT_MINUTES) limits.push('weekly');
+  if (sumWorkedMinutes(timeEntries) > WORK_TIME_LIMIT_MINUTES.weekly) limits.push('weekly');
   return limits;
 }
 

@@ -3,6 +3,7 @@ import { array, number, object, string, type InferType } from 'yup';
 import { importStatusSchema } from '../../api/import-status';
 import { createEnumSchema, uuidSchema } from '../../validation/fields';
 import { personSummarySchema } from '../auth';
+import { WORK_TIME_LIMITS } from '../time-entries/time-entry-rules';
 
 export const MAX_TIME_ENTRY_IMPORT_ROW_COUNT = 50_000;
 
@@ -50,6 +51,8 @@ export const timeEntryImportItemSchema = object({
   endTime: string(),
   breakMinutes: number().integer(),
   workedMinutes: number().integer(),
+  /** The limits that the row's day or week exceeds, with the worker's other hours. A warning only. */
+  exceededLimits: array(createEnumSchema(WORK_TIME_LIMITS).required()).required(),
 });
 export type TimeEntryImportItem = InferType<typeof timeEntryImportItemSchema>;
 

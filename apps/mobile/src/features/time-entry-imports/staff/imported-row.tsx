@@ -1,4 +1,8 @@
-import { DAILY_LIMIT_MINUTES, formatFullName, type TimeEntryImportItem } from '@relais/contracts';
+import {
+  formatFullName,
+  WORK_TIME_LIMIT_MINUTES,
+  type TimeEntryImportItem,
+} from '@relais/contracts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,12 +51,15 @@ export function ImportedRow({ item }: { item: TimeEntryImportItem }): ReactEleme
 
   const result = (
     <Row isWrapping gap={8}>
-      {workedMinutes > DAILY_LIMIT_MINUTES && (
+      {item.exceededLimits.map((limit) => (
         <StatusChip
+          key={limit}
           tone="warning"
-          label={t('longDay', { duration: formatDuration(DAILY_LIMIT_MINUTES) })}
+          label={t(`exceededLimits.${limit}`, {
+            duration: formatDuration(WORK_TIME_LIMIT_MINUTES[limit]),
+          })}
         />
-      )}
+      ))}
       <StatusChip tone={OUTCOME_TONES[outcome]} label={t(`outcomes.${outcome}`)} />
       <Text variant="bodyStrong" align="right" style={{ minWidth: 64, flexGrow: 1 }}>
         {formatDuration(workedMinutes)}

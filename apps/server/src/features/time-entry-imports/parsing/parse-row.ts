@@ -25,6 +25,7 @@ export function parseRow(
     ...row,
     userId: worker?.id ?? null,
     shift: null,
+    exceededLimits: [],
     outcome: 'refusal',
     refusal: { field, errorCode: cells[field] === '' ? 'missing_value' : errorCode },
   });

@@ -8,6 +8,7 @@ import type { Updateable } from 'kysely';
 import { ConflictError } from '../../http/errors';
 import { getLocalDate } from '../../time-zones';
 import type { ManagedUser } from '../auth/staff-access';
+import { assertNotPurged } from '../people/assert-not-purged';
 import {
   assertDocumentWarningConfirmed,
   assertNoDeletion,
@@ -39,6 +40,7 @@ async function saveChange(
   change: AssignmentChange,
   columns: Updateable<AssignmentsTables['assignments']>,
 ): Promise<void> {
+  assertNotPurged(worker);
   const assignment = await context.transaction
     .updateTable('assignments')
     .set(columns)

@@ -160,6 +160,24 @@ it('lets staff approve submitted hours after the purge', async () => {
   });
 });
 
+it('rejects a change of approved hours after the purge', async () => {
+  const { id, version } = await fixtures.createTimeEntry(worker.assignment);
+  await fixtures.requestAndPurge(staff, worker);
+
+  await expect(
+    staff.client.rejectTimeEntry({ params: { id }, body: { version, reason: 'Relevé du client' } }),
+  ).rejects.toMatchObject({ code: 'user_purged' });
+});
+
+it('rejects a change of an assignment after the purge', async () => {
+  const params = { id: worker.assignment.id };
+  await fixtures.requestAndPurge(staff, worker);
+
+  await expect(
+    staff.client.endAssignmentEarly({ params, body: { endDate: '2027-01-15' } }),
+  ).rejects.toMatchObject({ code: 'user_purged' });
+});
+
 it('refuses a purge that the user did not request', async () => {
   await expect(staff.client.purgeUser({ params: { id: worker.id } })).rejects.toMatchObject({
     code: 'deletion_not_requested',

@@ -8,6 +8,7 @@ import { getLocalDate } from '../../time-zones';
 import { lockOwnAssignment } from '../assignments/get-assignment';
 import { lockRecordOwner, type DecisionContext } from '../assignments/worker-records';
 import type { ManagedUser } from '../auth/staff-access';
+import { assertNotPurged } from '../people/assert-not-purged';
 import { recordTimeEntryDecision } from './record-time-entry-decision';
 import type { TimeEntryRow } from './tables';
 import { resolveShift } from './time-entry-checks';
@@ -21,6 +22,8 @@ async function lockTimeEntry(
   const worker = await lockRecordOwner(context, 'timeEntries', timeEntryId);
   const timeEntry = await getTimeEntry(context.transaction, worker.id, timeEntryId);
   if (timeEntry.version !== expectedVersion) throw createAlreadyDecidedError(timeEntry);
+  // After a purge, staff can only settle the entries that await a decision.
+  if (timeEntry.status !== 'submitted') assertNotPurged(worker);
   return { worker, timeEntry };
 }
 

@@ -7,6 +7,14 @@ export interface IdempotencyTables {
   creationRequests: { id: string; userId: string; requestHash: Buffer };
 }
 
+/** A `JSON.stringify` replacer. Some JSON encoders change the key order between two attempts. */
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(
+    Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)),
+  );
+}
+
 /**
  * Records that `userId` creates `request.id`. Call it first in the creating transaction: a
  * concurrent duplicate waits here until that transaction ends.
@@ -20,7 +28,7 @@ export async function claimRequestId(
 ): Promise<'new' | 'repeated'> {
   const { id } = request;
   const requestHash = createHash('sha256')
-    .update(JSON.stringify([resourceType, request]))
+    .update(JSON.stringify([resourceType, request], sortObjectKeys))
     .digest();
   const insertedRow = await transaction
     .insertInto('creationRequests')

@@ -16,7 +16,7 @@ export function useHomeQuery(): UseQueryResult<Home> {
     primeApiQuery(
       queryClient,
       ['listDocuments', undefined],
-      { items: home.documents },
+      { items: home.documents, nextCursor: null },
       dataUpdatedAt,
     );
     if (!home.currentWeek) return;

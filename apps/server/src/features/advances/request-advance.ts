@@ -5,7 +5,7 @@ import { ConflictError, InvalidFieldError } from '../../http/errors';
 import { publishUserChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
-import { lockUser } from '../auth/staff-access';
+import { lockUser, selectUserBranchId } from '../auth/staff-access';
 import { assertFeatureEnabled } from '../config/assert-feature-enabled';
 import { assertAdvanceStatus, getAdvance, updateAdvance } from './advance-rows';
 import { getAdvanceEligibility } from './get-advance-eligibility';
@@ -47,7 +47,7 @@ export function requestAdvance(
       .values({
         ...request,
         userId: user.id,
-        branchId: user.branchId,
+        branchId: selectUserBranchId(user.id),
         weekStart: eligibility.weekStart,
         eligibleMaxCents: eligibility.eligibleMaxCents,
         status: 'requested',

@@ -1,4 +1,5 @@
 import type { Locale, Role } from '@relais/contracts';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database, Transaction } from '../../database/create-database';
 import { NotFoundError } from '../../http/errors';
@@ -57,4 +58,9 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .execute();
+}
+
+/** The user's current branch, for a row written under `lockUser`: a move may follow authentication. */
+export function selectUserBranchId(userId: string): RawBuilder<string> {
+  return sql`(select branch_id from users where id = ${userId})`;
 }

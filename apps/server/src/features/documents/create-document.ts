@@ -7,7 +7,7 @@ import { publishUserChange } from '../../live-events/publish-change';
 import { enqueueMail } from '../../mail/enqueue-mail';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
-import { lockUser } from '../auth/staff-access';
+import { lockUser, selectUserBranchId } from '../auth/staff-access';
 import { addFileReferences, getUploadedFiles } from '../files/file-references';
 import { BANK_DOCUMENT_REPLACED_MAIL } from './document-notifications';
 import { getDocumentVersion, matchDocumentKey, type DocumentKey } from './document-versions';
@@ -51,7 +51,7 @@ export async function createDocument(
       .values({
         id,
         userId: user.id,
-        branchId: user.branchId,
+        branchId: selectUserBranchId(user.id),
         type,
         // Labels match without case; every version keeps the first spelling.
         label: previousVersion?.label ?? label,

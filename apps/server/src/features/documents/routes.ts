@@ -14,6 +14,7 @@ export const documentsFeature: Feature = {
   routeHandlers: [
     implementRoute(apiRoutes.listDocuments, async ({ services, user }) => ({
       items: await listDocuments(services, user),
+      nextCursor: null,
     })),
     implementRoute(apiRoutes.createDocument, ({ services, user, body }) =>
       createDocument(services, user, body),

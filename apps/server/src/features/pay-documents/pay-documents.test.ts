@@ -120,6 +120,15 @@ describe('certificate', () => {
     expect(await getNotificationTypes(staff)).toEqual(['certificate_requested']);
   });
 
+  it('queues no request once it is published', async () => {
+    const { id } = await createAssignment(worker, OCTOBER_DATES);
+    await publishPayDocument(staff, worker, { kind: 'certificate', assignmentId: id });
+
+    await worker.client.requestCertificate({ params: { id } });
+
+    expect((await staff.client.listCertificateRequests({ query: {} })).items).toEqual([]);
+  });
+
   it('closes its request when it is published', async () => {
     const { id } = await createAssignment(worker, OCTOBER_DATES);
     await worker.client.requestCertificate({ params: { id } });

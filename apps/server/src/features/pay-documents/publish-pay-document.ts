@@ -11,7 +11,7 @@ import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
-import { getManagedUser, type ManagedUser } from '../auth/staff-access';
+import { getManagedUser, lockUser, type ManagedUser } from '../auth/staff-access';
 import { addFileReferences, getUploadedFiles } from '../files/file-references';
 import { notifyUser } from '../notifications/notify-user';
 import { selectPayDocuments } from './list-pay-documents';
@@ -125,6 +125,7 @@ export function publishPayDocument(
 ): Promise<StaffPayDocument> {
   return database.transaction().execute(async (transaction) => {
     if ((await claimRequestId(transaction, staff.id, 'PayDocument', request)) === 'new') {
+      await lockUser(transaction, request.userId);
       await getUploadedFiles(transaction, staff.id, 'pay_document', [request.fileId]);
       await insertPayDocument(transaction, staff, request, clock.getCurrentTime());
     }

@@ -1,4 +1,4 @@
-import { array, number, object } from 'yup';
+import { number } from 'yup';
 
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../api/common-schemas';
 import { defineRoute, WORKER_ROLES } from '../../api/route';
@@ -23,7 +23,7 @@ export const documentsRoutes = {
     summary: "List the rows of the user's administrative file",
     allowedRoles: WORKER_ROLES,
     topics: ['documents'],
-    response: object({ items: array(documentRowSchema).required() }),
+    response: createPageSchema(documentRowSchema),
   }),
   createDocument: defineRoute({
     method: 'POST',

@@ -8,6 +8,7 @@ const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_PUBLIC_DEV_API_PORT: process.env.PORT ?? '3000',
 };
 

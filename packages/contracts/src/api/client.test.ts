@@ -1,7 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { apiRoutes } from '../features';
-import { buildRequestPath, parseResponseBody } from './client';
+import { buildRequestPath, parseResponseBody, sendApiRequest } from './client';
 import { ApiError, NetworkError } from './errors';
 
 describe('buildRequestPath', () => {
@@ -23,5 +23,18 @@ describe('parseResponseBody', () => {
     const problem = JSON.stringify({ status: 404, code: 'not_found', detail: 'Unknown id' });
 
     expect(() => parseResponseBody(apiRoutes.getMe, 404, problem)).toThrow(ApiError);
+  });
+});
+
+describe('sendApiRequest', () => {
+  afterEach(() => vi.useRealTimers());
+
+  it('times out when the response body stays pending after the abort', async () => {
+    vi.useFakeTimers();
+    const fetch = async () => new Response(new ReadableStream());
+
+    const request = sendApiRequest({ apiUrl: '', fetch }, apiRoutes.getMe, {});
+
+    await Promise.all([expect(request).rejects.toThrow(NetworkError), vi.runAllTimersAsync()]);
   });
 });

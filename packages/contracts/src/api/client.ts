@@ -73,6 +73,16 @@ export function parseResponseBody(route: RouteDefinition, status: number, text: 
   );
 }
 
+/** On Android, expo/fetch leaves `text()` pending when the body fails, even after an abort. */
+function readResponseText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () =>
+      reject(new Error(`Response exceeded REQUEST_TIMEOUT_MS ${REQUEST_TIMEOUT_MS}`)),
+    );
+    response.text().then(resolve, reject);
+  });
+}
+
 export async function sendApiRequest(
   { apiUrl, fetch, accessToken }: RequestOptions,
   route: RouteDefinition,
@@ -104,7 +114,7 @@ export async function sendApiRequest(
     return parseResponseBody(
       route,
       response.status,
-      await response.text().catch(throwNetworkError),
+      await readResponseText(response, abortController.signal).catch(throwNetworkError),
     );
   } finally {
     clearTimeout(timeout);

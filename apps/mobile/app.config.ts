@@ -1,5 +1,6 @@
 import brand from '@relais/contracts/brand.json';
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withAppDelegate } from 'expo/config-plugins';
 
 import packageJson from './package.json';
 
@@ -10,12 +11,14 @@ const PERMISSION_TEXTS = {
       'Seules les photos que vous choisissez sont envoyées à votre agence.',
     NSLocationWhenInUseUsageDescription: 'Votre position sert à trouver les offres près de vous.',
     NSFaceIDUsageDescription: 'Face ID protège l’accès à vos documents et à votre paie.',
+    NSMotionUsageDescription: 'L’application ne lit pas vos données de mouvement.',
   },
   en: {
     NSCameraUsageDescription: 'The camera is used to photograph your documents and your CV.',
     NSPhotoLibraryUsageDescription: 'Only the photos that you choose are sent to your branch.',
     NSLocationWhenInUseUsageDescription: 'Your location is used to find offers near you.',
     NSFaceIDUsageDescription: 'Face ID protects access to your documents and your pay.',
+    NSMotionUsageDescription: 'The app does not read your motion data.',
   },
 };
 
@@ -29,10 +32,32 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ];
 
+const BACKUP_EXCLUSION_SWIFT = `\
+    var documentsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? documentsUrl.setResourceValues(resourceValues)`;
+
+/** Keeps identity documents and pay slips out of iCloud. expo-file-system has no API for it. */
+function withBackupExclusion(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (appDelegateConfig) => {
+    const { modResults } = appDelegateConfig;
+    modResults.contents = CodeGenerator.mergeContents({
+      tag: 'backup-exclusion',
+      src: modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return appDelegateConfig;
+  });
+}
+
 /** `assetDirectory` is relative to the Expo project that uses the configuration. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
-  return {
+  return withBackupExclusion({
     name: brand.name,
     slug: brand.urlScheme,
     scheme: brand.urlScheme,
@@ -49,6 +74,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         ...PERMISSION_TEXTS.fr,
         CFBundleDevelopmentRegion: 'fr',
         CFBundleAllowMixedLocalizations: true,
+        NSLocationDefaultAccuracyReduced: true,
       },
     },
     android: {
@@ -84,7 +110,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. expo-location links Core Motion, so the App Store requires a text.
+          motionUsagePermission: PERMISSION_TEXTS.fr.NSMotionUsageDescription,
         },
       ],
       [
@@ -98,7 +125,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       eas: { projectId: process.env.EAS_PROJECT_ID },
       hasGoogleMapsApiKey: Boolean(androidGoogleMapsApiKey),
     },
-  };
+  });
 }
 
 export default createAppConfig('./assets');

@@ -43,6 +43,8 @@ const links: Links = {
     links.openUrl(`https://www.openstreetmap.org/search?query=${encodeURIComponent(address)}`),
   openSystemSettings: async () =>
     window.alert('On a phone, this opens the system settings of the app.'),
+  // A browser receives no link with the app's scheme.
+  addUrlListener: () => () => undefined,
 };
 
 /** Browser stand-ins for the phone's services. */
@@ -59,6 +61,9 @@ export function createPreviewServices(): AppServices {
     createUuid: () => crypto.randomUUID(),
     getDeviceLocale: () => (navigator.language.startsWith('en') ? 'en' : 'fr'),
     playHaptic: () => undefined,
+    applyNativeTheme({ backgroundColor }) {
+      document.body.style.backgroundColor = backgroundColor;
+    },
     secureStore: browserStore,
     localStore: browserStore,
     fileStore,

@@ -27,6 +27,10 @@ export const fileStore: FileStore = {
     await delMany((await keys<string>()).filter((key) => key.startsWith(`${path}/`)));
   },
 
+  // Picked and edited files are object URLs, which end with the page.
+  deleteCachedFile: async () => undefined,
+  clearCache: async () => undefined,
+
   async uploadFile({ uri, url, headers, signal, onProgress }) {
     const formData = new FormData();
     formData.append('file', await readBlob(uri));

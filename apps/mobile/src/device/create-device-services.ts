@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { LOCALES } from '@relais/contracts';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
@@ -9,6 +8,7 @@ import packageJson from '../../package.json';
 import type { AppServices } from '../services/app-services';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { createConnectivity } from './connectivity';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { filePicker } from './file-picker';
 import { fileStore } from './file-store';
@@ -18,6 +18,7 @@ import { links } from './links';
 import { createLocalStore } from './local-store';
 import { location } from './location';
 import { DeviceMapView, isMapAvailable } from './map-view';
+import { applyNativeTheme } from './native-theme';
 import { DevicePdfView } from './pdf-view';
 import { photoPicker } from './photo-picker';
 import { createPushService } from './push';
@@ -31,16 +32,13 @@ export function createDeviceServices(apiUrl: string): AppServices {
     appVersion: packageJson.version,
     deviceName: modelName ?? Platform.OS,
     clock: systemClock,
-    // `isConnected` is null while unknown, which counts as online so that requests are tried.
-    connectivity: {
-      addListener: (onChange) =>
-        NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
-    },
+    connectivity: createConnectivity(),
     fetch: (url, init) => fetch(url, init),
     createWebSocket: (url) => new WebSocket(url),
     createUuid: randomUUID,
     getDeviceLocale: () => findBestLanguageTag(LOCALES)?.languageTag ?? 'fr',
     playHaptic,
+    applyNativeTheme,
     secureStore,
     localStore: createLocalStore(secureStore),
     fileStore,

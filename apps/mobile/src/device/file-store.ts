@@ -3,6 +3,20 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { FileStore } from '../services/file-services';
 
+const DOWNLOAD_DIRECTORY_NAME = 'PartialDownloads';
+/** Named by the Expo modules that write them. The rest of the cache holds fonts that are in use. */
+const CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  DOWNLOAD_DIRECTORY_NAME,
+];
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 function prepareDestination(path: string): File {
   const file = new File(Paths.document, path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -20,8 +34,8 @@ export const fileStore: FileStore = {
   },
 
   async writeResponse(response, path) {
-    const partialFile = new File(Paths.cache, randomUUID());
-    partialFile.create();
+    const partialFile = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
+    partialFile.create({ intermediates: true });
     await response.body?.pipeTo(partialFile.writableStream());
     const destination = prepareDestination(path);
     await partialFile.move(destination, { overwrite: true });
@@ -29,8 +43,15 @@ export const fileStore: FileStore = {
   },
 
   async deleteDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
+    deleteIfExists(new Directory(Paths.document, path));
+  },
+
+  async deleteCachedFile(uri) {
+    deleteIfExists(new File(uri));
+  },
+
+  async clearCache() {
+    for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
   },
 
   uploadFile: ({ uri, url, headers, signal, onProgress }) =>

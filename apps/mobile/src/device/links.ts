@@ -11,4 +11,10 @@ export const links: Links = {
   openUrl: (url) => Linking.openURL(url),
   openDirections: (address) => Linking.openURL(DIRECTIONS_URL_PREFIX + encodeURIComponent(address)),
   openSystemSettings: () => Linking.openSettings(),
+
+  addUrlListener(onUrl) {
+    void Linking.getInitialURL().then((url) => url && onUrl(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
+    return () => subscription.remove();
+  },
 };

@@ -36,14 +36,18 @@ async function openEncryptedDatabase(secureStore: KeyValueStore): Promise<SQLite
 }
 
 export function createLocalStore(secureStore: KeyValueStore): KeyValueStore {
-  const databasePromise = openEncryptedDatabase(secureStore);
-  let lastOperation: Promise<unknown> = databasePromise;
+  let openDatabase: SQLiteDatabase | undefined;
+  let lastOperation: Promise<unknown> = Promise.resolve();
 
   // expo-sqlite runs concurrent statements in any order; two writes of one key must keep theirs.
   function runInOrder<Result>(
     operation: (database: SQLiteDatabase) => Promise<Result>,
   ): Promise<Result> {
-    const result = lastOperation.then(async () => operation(await databasePromise));
+    const result = lastOperation.then(async () => {
+      // After a failure to open, the next operation tries again.
+      openDatabase ??= await openEncryptedDatabase(secureStore);
+      return operation(openDatabase);
+    });
     lastOperation = Promise.allSettled([result]);
     return result;
   }

@@ -1,12 +1,13 @@
 import * as Location from 'expo-location';
 
 import type { LocationService } from '../services/app-services';
+import { convertPermission } from './convert-permission';
 
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 
 export const location: LocationService = {
   async getPermission() {
-    return (await Location.getForegroundPermissionsAsync()).status;
+    return convertPermission(await Location.getForegroundPermissionsAsync());
   },
 
   async requestPosition() {

@@ -1,15 +1,15 @@
 import { PUSH_CHANNEL_ID } from '@relais/contracts';
 import * as Notifications from 'expo-notifications';
 
-import type { PushPermission, PushService } from '../services/push-service';
+import type { PushService } from '../services/push-service';
+import { convertPermission } from './convert-permission';
 
-/** Android 13 reports `denied` before the first request; `canAskAgain` tells the two apart. */
-function convertPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+/** Creates or renames the Android channel. iOS ignores this call. */
+async function saveChannel(name: string): Promise<void> {
+  await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 export function createPushService(): PushService {
@@ -27,15 +27,14 @@ export function createPushService(): PushService {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission(channelName) {
-      // Android shows its permission dialog only once a channel exists; iOS ignores this call.
-      await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
-        name: channelName,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
+      // Android shows its permission dialog only once a channel exists.
+      await saveChannel(channelName);
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
 
-    async getDeviceToken() {
+    async getDeviceToken(channelName) {
+      // Before Android 13 the permission is granted without a call to requestPermission.
+      await saveChannel(channelName);
       const { type, data } = await Notifications.getDevicePushTokenAsync();
       return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
     },

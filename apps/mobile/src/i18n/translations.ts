@@ -42,6 +42,11 @@ export const commonTranslations = defineTranslations({
       title: 'Un problème est survenu',
       message: 'Vos données sont intactes. Réessayez pour reprendre.',
     },
+    startFailure: {
+      title: 'Impossible de démarrer',
+      message:
+        'Les données de ce téléphone sont inaccessibles. Vérifiez qu’il reste de l’espace de stockage, puis réessayez.',
+    },
     unsavedChanges: {
       title: 'Quitter sans enregistrer ?',
       message: 'Ce que vous avez saisi sera perdu.',
@@ -89,6 +94,11 @@ export const commonTranslations = defineTranslations({
     crash: {
       title: 'Something went wrong',
       message: 'Your data is intact. Try again to carry on.',
+    },
+    startFailure: {
+      title: 'The app could not start',
+      message:
+        'The data on this phone cannot be read. Check that it has free storage space, then try again.',
     },
     unsavedChanges: {
       title: 'Leave without saving?',

@@ -3,13 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useTheme } from '../design-system';
 
-const SHEET_OPTIONS = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const;
-
-/** A stack whose screens draw their own header. A route under `sheets/` opens over the screen. */
+/** A stack whose screens draw their own header. */
 export function AppStack({
   unanimatedRouteNames = [],
   children,
@@ -24,7 +18,6 @@ export function AppStack({
         headerShown: false,
         animation: isMotionReduced ? 'fade' : 'default',
         contentStyle: { backgroundColor: colors.background },
-        ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
         ...(unanimatedRouteNames.includes(route.name) && { animation: 'none' }),
       })}
     >

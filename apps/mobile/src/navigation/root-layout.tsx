@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+
 import type { ReactElement } from 'react';
 
-import { Column, ToastHost, useTheme } from '../design-system';
+import { Column, ToastHost } from '../design-system';
 import { useUserSynchronization } from '../features/auth/use-user-synchronization';
 import {
   useAppConfigSynchronization,
@@ -12,6 +12,14 @@ import { usePushNotifications } from '../features/push/use-push-notifications';
 import { AppLockGate } from '../features/settings/app-lock/app-lock-gate';
 import { useAuthSession } from '../runtime/use-services';
 import { AppStack } from './app-stack';
+import { NavigationThemeProvider } from './navigation-theme-provider';
+import { usePendingOfferLink } from './use-pending-offer-link';
+
+/** A separate component, so that a change of path does not render the layout again. */
+function LinkEffects(): null {
+  usePendingOfferLink();
+  return null;
+}
 
 /** Mounted once for each signed-in user. */
 function SignedInEffects(): null {
@@ -26,7 +34,6 @@ function ActiveAccountEffects(): null {
 }
 
 export function RootLayout(): ReactElement {
-  const { colorScheme } = useTheme();
   const user = useAuthSession((state) => (state.status === 'signed_in' ? state.user : null));
   const isDeletionPending = !!user?.deletionRequestedAt;
   const role = isDeletionPending ? undefined : user?.role;
@@ -35,31 +42,33 @@ export function RootLayout(): ReactElement {
 
   return (
     <Column isFlexible fill="background">
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <AppLockGate>
-        <AppStack>
-          <Stack.Protected guard={!isAppVersionSupported}>
-            <Stack.Screen name="update-required" />
-          </Stack.Protected>
-          <Stack.Protected guard={isAppVersionSupported}>
-            <Stack.Protected guard={isDeletionPending}>
-              <Stack.Screen name="deletion-pending" />
+      <NavigationThemeProvider>
+        <AppLockGate>
+          <AppStack>
+            <Stack.Protected guard={!isAppVersionSupported}>
+              <Stack.Screen name="update-required" />
             </Stack.Protected>
-            <Stack.Protected guard={!user}>
-              <Stack.Screen name="(guest)" />
+            <Stack.Protected guard={isAppVersionSupported}>
+              <Stack.Protected guard={isDeletionPending}>
+                <Stack.Screen name="deletion-pending" />
+              </Stack.Protected>
+              <Stack.Protected guard={!user}>
+                <Stack.Screen name="(guest)" />
+              </Stack.Protected>
+              <Stack.Protected guard={role === 'candidate' || role === 'temp'}>
+                <Stack.Screen name="(worker)" />
+              </Stack.Protected>
+              <Stack.Protected guard={role === 'staff'}>
+                <Stack.Screen name="staff" />
+              </Stack.Protected>
+              <Stack.Protected guard={!!role}>
+                <Stack.Screen name="(account)" />
+              </Stack.Protected>
             </Stack.Protected>
-            <Stack.Protected guard={role === 'candidate' || role === 'temp'}>
-              <Stack.Screen name="(worker)" />
-            </Stack.Protected>
-            <Stack.Protected guard={role === 'staff'}>
-              <Stack.Screen name="staff" />
-            </Stack.Protected>
-            <Stack.Protected guard={!!role}>
-              <Stack.Screen name="(account)" />
-            </Stack.Protected>
-          </Stack.Protected>
-        </AppStack>
-      </AppLockGate>
+          </AppStack>
+        </AppLockGate>
+      </NavigationThemeProvider>
+      <LinkEffects />
       {user && <SignedInEffects />}
       {role && <ActiveAccountEffects />}
       <ToastHost />

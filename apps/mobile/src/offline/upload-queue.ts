@@ -49,7 +49,7 @@ export class UploadQueue {
     this.isClosed = true;
   }
 
-  /** Resolves with the item's id once it and its files are on disk. */
+  /** Resolves with the item's id once it and its files are on disk. Deletes the source files. */
   async enqueueItem<Name extends RouteName>(newItem: NewQueueItem<Name>): Promise<string> {
     const id = this.options.createUuid();
     const directory = this.getItemDirectory(id);
@@ -62,6 +62,8 @@ export class UploadQueue {
       await this.options.fileStore.deleteDirectory(directory);
       throw error;
     }
+    for (const { uri } of newItem.uploads?.files ?? [])
+      void this.options.fileStore.deleteCachedFile(uri);
     void this.sendWaitingItems();
     return id;
   }

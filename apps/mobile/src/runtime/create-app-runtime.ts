@@ -22,6 +22,8 @@ export interface AppRuntime extends AppServices {
   appLock: AppLock;
   preferences: StoreApi<Preferences>;
   toasts: StoreApi<{ toast: Toast | null }>;
+  /** Counts finished form submissions, after which a scroll view reveals its invalid field. */
+  formSubmissions: StoreApi<{ submissionCount: number }>;
   queryClient: QueryClient;
   i18n: I18n;
   stopRuntime: () => void;
@@ -65,6 +67,7 @@ export async function createAppRuntime(services: AppServices): Promise<AppRuntim
     appLock,
     preferences,
     toasts: createStore<{ toast: Toast | null }>(() => ({ toast: null })),
+    formSubmissions: createStore(() => ({ submissionCount: 0 })),
     queryClient,
     i18n,
     stopRuntime() {

@@ -37,8 +37,12 @@ export async function openUserScope(
     uploadFile,
     onItemSent: ({ routeName }) => invalidateTopics(queryClient, apiRoutes[routeName].topics),
   });
-  const deleteTemporaryFiles = (): Promise<void> =>
-    services.fileStore.deleteDirectory(getTemporaryDirectory(userId));
+  // A file that cannot be deleted must not block the session; the next start tries again.
+  const deleteTemporaryFiles = (): Promise<unknown> =>
+    Promise.allSettled([
+      services.fileStore.deleteDirectory(getTemporaryDirectory(userId)),
+      services.fileStore.clearCache(),
+    ]);
   const resumeQueue = (): void => void uploadQueue.sendWaitingItems();
 
   function handleLiveEvent(event: LiveEvent): void {

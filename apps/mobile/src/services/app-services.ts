@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { CameraService, ImageEditor, PhotoPicker } from './capture-services';
 import type { FilePicker, FileStore, PdfViewProps, Sharing } from './file-services';
 import type { MapViewProps } from './map-view';
+import type { Permission } from './permission';
 import type { PushService } from './push-service';
 
 export interface Clock {
@@ -22,10 +23,8 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
-
 export interface LocationService {
-  getPermission(): Promise<LocationPermission>;
+  getPermission(): Promise<Permission>;
   /** Asks for permission if needed. Returns null when it is denied; throws without a position. */
   requestPosition(): Promise<Position | null>;
 }
@@ -43,6 +42,15 @@ export interface Links {
   openUrl(url: string): Promise<void>;
   openDirections(address: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Reports each URL that opens the app, including the one that started it. */
+  addUrlListener(onUrl: (url: string) => void): () => void;
+}
+
+export interface NativeTheme {
+  /** Applies to system dialogs, pickers and Android's navigation bar. */
+  appearance: 'system' | 'light' | 'dark';
+  /** The window's colour, which shows during a rotation. */
+  backgroundColor: string;
 }
 
 /** The picker is open while it is mounted. */
@@ -68,6 +76,7 @@ export interface AppServices {
   createUuid: () => string;
   getDeviceLocale: () => Locale;
   playHaptic: (effect: HapticEffect) => void;
+  applyNativeTheme: (theme: NativeTheme) => void;
   /** The keychain: tokens only. */
   secureStore: KeyValueStore;
   /** Encrypted storage for the cache, the queue and preferences. */

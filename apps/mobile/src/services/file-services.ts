@@ -23,6 +23,10 @@ export interface FileStore {
   /** Stores a complete response body, or nothing, and returns its URI. */
   writeResponse(response: Response, path: string): Promise<string>;
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes one file that the camera, a picker or the image editor returned. */
+  deleteCachedFile(uri: string): Promise<void>;
+  /** Deletes all such files, and incomplete downloads. */
+  clearCache(): Promise<void>;
   /** Sends a multipart PUT with the part `file`. Resolves for any HTTP status. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
 }

@@ -44,6 +44,20 @@ function createFakeLocation() {
   };
 }
 
+/** Set `launchUrl` before renderApp to start the app from a link. */
+function createFakeLinks() {
+  return {
+    launchUrl: undefined,
+    openUrl: jest.fn(async () => undefined),
+    openDirections: jest.fn(async () => undefined),
+    openSystemSettings: jest.fn(async () => undefined),
+    addUrlListener(onUrl) {
+      if (this.launchUrl) onUrl(this.launchUrl);
+      return () => undefined;
+    },
+  };
+}
+
 function FakeDateTimePicker({ mode, onConfirm }) {
   return (
     <TextInput
@@ -73,6 +87,7 @@ export function createFakeDevice(overrides = {}) {
     createUuid: () => randomUUID(),
     getDeviceLocale: () => 'fr',
     playHaptic: jest.fn(),
+    applyNativeTheme: jest.fn(),
     secureStore: createMemoryStore(),
     localStore: createMemoryStore(),
     fileStore,
@@ -92,11 +107,7 @@ export function createFakeDevice(overrides = {}) {
       authenticateOwner: jest.fn(async () => true),
     },
     push: createFakePush(),
-    links: {
-      openUrl: jest.fn(async () => undefined),
-      openDirections: jest.fn(async () => undefined),
-      openSystemSettings: jest.fn(async () => undefined),
-    },
+    links: createFakeLinks(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
     // Shows the signature of the file that it was given: `%PDF` for a PDF.

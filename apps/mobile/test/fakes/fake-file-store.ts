@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 const DOCUMENTS_URI = 'file:///documents/';
+const CACHE_URI = 'file:///cache/';
 
 /** The phone's file system, as Buffers by URI. */
 export class FakeFileStore {
@@ -12,7 +13,7 @@ export class FakeFileStore {
 
   /** Creates the LocalFile that a picker or the camera would return. */
   createLocalFile({ fileName, contentType = 'application/pdf', content }) {
-    const uri = `file:///cache/${randomUUID()}`;
+    const uri = CACHE_URI + randomUUID();
     this.contents.set(uri, Buffer.from(content));
     return { uri, fileName, contentType, sizeBytes: content.length };
   }
@@ -34,6 +35,18 @@ export class FakeFileStore {
     for (const uri of this.contents.keys()) {
       if (uri.startsWith(`${DOCUMENTS_URI}${path}/`)) this.contents.delete(uri);
     }
+  }
+
+  listCachedUris() {
+    return [...this.contents.keys()].filter((uri) => uri.startsWith(CACHE_URI));
+  }
+
+  async deleteCachedFile(uri) {
+    this.contents.delete(uri);
+  }
+
+  async clearCache() {
+    this.listCachedUris().forEach((uri) => this.contents.delete(uri));
   }
 
   async uploadFile({ uri, url, headers, onProgress }) {

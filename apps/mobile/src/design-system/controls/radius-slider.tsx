@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { useServices } from '../../runtime/use-services';
 import { Column, Row } from '../primitives/box';
 import { Text } from '../primitives/text';
-import { MIN_TARGET_SIZE } from '../theme/metrics';
+import { DURATIONS_MS, MIN_TARGET_SIZE, RADII } from '../theme/metrics';
+import { createTransition } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 const THUMB_SIZE = 36;
@@ -21,11 +23,15 @@ interface RadiusSliderProps {
 
 export function RadiusSlider({ label, radiusKm, onChange }: RadiusSliderProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isMotionReduced } = useTheme();
   const { playHaptic } = useServices();
   const [travelWidth, setTravelWidth] = useState(0);
   const stepIndex = RADIUS_STEPS_KM.findIndex((stepKm) => stepKm >= radiusKm);
   const thumbOffset = (stepIndex / LAST_STEP_INDEX) * travelWidth;
+  const transition = createTransition(
+    ['width', 'left'],
+    isMotionReduced ? 0 : DURATIONS_MS.selection,
+  );
 
   function selectStep(index: number): void {
     const stepKm = RADIUS_STEPS_KM[Math.min(Math.max(index, 0), LAST_STEP_INDEX)];
@@ -60,16 +66,20 @@ export function RadiusSlider({ label, radiusKm, onChange }: RadiusSliderProps): 
           style={styles.target}
         >
           <Column fill="border" radius="full">
-            <Column
-              fill="primary"
-              radius="full"
-              style={{ height: 8, width: thumbOffset + THUMB_SIZE / 2 }}
+            <Animated.View
+              style={[
+                styles.fill,
+                { width: thumbOffset + THUMB_SIZE / 2, backgroundColor: colors.primary },
+                transition,
+              ]}
             />
           </Column>
-          <Column
-            fill="accent"
-            radius="full"
-            style={[styles.thumb, { left: thumbOffset, borderColor: colors.brand }]}
+          <Animated.View
+            style={[
+              styles.thumb,
+              { left: thumbOffset, backgroundColor: colors.accent, borderColor: colors.brand },
+              transition,
+            ]}
           />
         </View>
       </GestureDetector>
@@ -86,5 +96,12 @@ export function RadiusSlider({ label, radiusKm, onChange }: RadiusSliderProps): 
 
 const styles = StyleSheet.create({
   target: { height: MIN_TARGET_SIZE, justifyContent: 'center' },
-  thumb: { position: 'absolute', width: THUMB_SIZE, height: THUMB_SIZE, borderWidth: 3 },
+  fill: { height: 8, borderRadius: RADII.full },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderWidth: 3,
+    borderRadius: RADII.full,
+  },
 });

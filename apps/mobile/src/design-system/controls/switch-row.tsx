@@ -8,6 +8,7 @@ import { Column } from '../primitives/box';
 import { Icon } from '../primitives/icon';
 import { Touchable } from '../primitives/touchable';
 import { DURATIONS_MS, RADII } from '../theme/metrics';
+import { createTransition } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
@@ -26,9 +27,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           {
             backgroundColor: isOn ? colors.onPrimary : colors.onBrand,
             transform: [{ translateX: isOn ? 20 : 0 }],
-            transitionProperty: 'transform',
-            transitionDuration: isMotionReduced ? 0 : DURATIONS_MS.selection,
           },
+          createTransition('transform', isMotionReduced ? 0 : DURATIONS_MS.selection),
         ]}
       >
         {isOn && <Icon icon={Check} color="primary" size={16} />}

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { Column, Row } from '../primitives/box';
 import { Text } from '../primitives/text';
 import { DURATIONS_MS } from '../theme/metrics';
+import { createAnimation } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 const MAX_BAR_HEIGHT = 76;
@@ -48,8 +49,7 @@ export function BarChart({ bars }: { bars: Bar[] }): ReactElement {
                 },
                 !isMotionReduced && {
                   transformOrigin: 'bottom',
-                  animationName: { from: { transform: [{ scaleY: 0 }] } },
-                  animationDuration: DURATIONS_MS.fill,
+                  ...createAnimation({ from: { transform: [{ scaleY: 0 }] } }, DURATIONS_MS.fill),
                 },
               ]}
             />

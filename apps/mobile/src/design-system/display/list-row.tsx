@@ -1,10 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '../primitives/box';
 import { Icon, type IconComponent } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
+
+/** Above it, a title and a value side by side would break inside their words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 export interface ListRowProps {
   title: string;
@@ -34,6 +38,7 @@ export function ListRow({
   isDestructive,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'text';
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const content = (
     <Row gap={12} style={{ minHeight: 54, paddingVertical: subtitle ? 13 : 8 }}>
       {icon && <Icon icon={icon} color={color} />}
@@ -49,8 +54,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {!!value && !isValueInline && <Text color="textSecondary">{value}</Text>}
       </Column>
-      {!!value && (
+      {!!value && isValueInline && (
         <Text color="textSecondary" align="right" style={{ maxWidth: '50%' }}>
           {value}
         </Text>

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { Column, Row } from '../primitives/box';
 import type { ColorName } from '../theme/colors';
 import { DURATIONS_MS, RADII } from '../theme/metrics';
+import { createAnimation } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 interface ProgressProps {
@@ -45,10 +46,7 @@ export function ProgressBar({
             borderRadius: RADII.full,
             backgroundColor: colors[fill],
           },
-          !isMotionReduced && {
-            animationName: { from: { width: '0%' } },
-            animationDuration: DURATIONS_MS.fill,
-          },
+          !isMotionReduced && createAnimation({ from: { width: '0%' } }, DURATIONS_MS.fill),
         ]}
       />
     </Column>

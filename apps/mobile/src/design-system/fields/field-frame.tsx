@@ -1,12 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { IconText } from '../display/icon-text';
-import { Column, Row } from '../primitives/box';
+import { Row } from '../primitives/box';
 import { useAnnouncement } from '../primitives/use-announcement';
 import { DURATIONS_MS } from '../theme/metrics';
+import { createFadeIn } from '../theme/motion';
 import { useTheme } from '../theme/theme';
+import { useScrollTarget } from './field-scroll-content';
 
 export interface FieldMessages {
   errorMessage?: string;
@@ -23,13 +26,15 @@ export const FIELD_CONTENT_STYLE = {
 } as const;
 
 export function FieldErrorMessage({ message }: { message?: string }): ReactElement | null {
+  const viewRef = useScrollTarget('invalid', !!message);
   useAnnouncement(message);
   if (!message) return null;
   return (
     <Animated.View
+      ref={viewRef}
       accessible
       role="alert"
-      style={{ animationName: { from: { opacity: 0 } }, animationDuration: DURATIONS_MS.selection }}
+      style={createFadeIn(DURATIONS_MS.selection)}
     >
       <IconText icon={CircleAlert} color="danger" variant="labelStrong" text={message} />
     </Animated.View>
@@ -44,12 +49,13 @@ export function FieldFrame({
   children,
 }: FieldMessages & { isFocused?: boolean; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const viewRef = useScrollTarget('focused', !!isFocused);
   const focusColor = isFocused ? colors.brandText : colors.borderStrong;
   // The padding offsets the thinner border, so the content does not move on focus.
   const borderStyle =
     isFocused || errorMessage ? { borderWidth: 2 } : { borderWidth: 1, padding: 1 };
   return (
-    <Column gap={6}>
+    <View ref={viewRef} style={{ gap: 6 }}>
       <Row
         fill="surface"
         radius="input"
@@ -59,6 +65,6 @@ export function FieldFrame({
       </Row>
       <FieldErrorMessage message={errorMessage} />
       {!!hint && !errorMessage && <IconText text={hint} />}
-    </Column>
+    </View>
   );
 }

@@ -37,7 +37,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         enterKeyHint="search"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         {...inputProps}
         style={[styles.input, { fontFamily, fontSize, color: colors.text }]}
       />

@@ -37,7 +37,6 @@ export function UnsavedChangesGuard({
   return (
     <DiscardChangesSheet
       isOpen={pendingAction !== null}
-
       onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(null)}
     />

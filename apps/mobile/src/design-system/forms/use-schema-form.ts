@@ -40,12 +40,14 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
   defaultValues,
   onSubmit,
 }: SchemaFormOptions<Schema, Values>): SchemaForm<Values> {
-  const { playHaptic } = useServices();
+  const { formSubmissions, playHaptic } = useServices();
   const [submitError, setSubmitError] = useState<unknown>(null);
   const form = useForm<Values, unknown, FieldValues>({
     resolver: yupResolver(schema) as Resolver<Values, unknown, FieldValues>,
     defaultValues: defaultValues as DefaultValues<Values>,
     mode: 'onTouched',
+    // Focus would skip an invalid picker; FieldScrollContent scrolls to any kind of field.
+    shouldFocusError: false,
   });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
@@ -55,12 +57,10 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
       error instanceof ApiError
         ? error.fieldErrors.filter(({ path }) => get(form.getValues(), path) !== undefined)
         : [];
-    fieldErrors.forEach((fieldError, index) =>
-      form.setError(
-        fieldError.path as Path<Values>,
-        { message: formatFieldErrorMessage(fieldError) },
-        { shouldFocus: index === 0 },
-      ),
+    fieldErrors.forEach((fieldError) =>
+      form.setError(fieldError.path as Path<Values>, {
+        message: formatFieldErrorMessage(fieldError),
+      }),
     );
     if (fieldErrors.length === 0) setSubmitError(error);
   }
@@ -73,7 +73,12 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
         (output) => onSubmit(output),
         () => playHaptic('error'),
       )()
-      .catch(showError);
+      .catch(showError)
+      .finally(() =>
+        formSubmissions.setState(({ submissionCount }) => ({
+          submissionCount: submissionCount + 1,
+        })),
+      );
   }
 
   return {

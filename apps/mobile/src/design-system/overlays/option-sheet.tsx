@@ -60,16 +60,19 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
 }
 
-/** Chooses one option, then closes. */
-export function OptionSheet<Value extends string>({
+function isSearchable(options: readonly unknown[]): boolean {
+  return options.length > MAX_SHOWN_OPTION_COUNT;
+}
+
+function OptionList<Value extends string>({
+  title,
   options,
   value,
   onChange,
-  ...sheetProps
+  onClose,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const isSearchable = options.length > MAX_SHOWN_OPTION_COUNT;
   const shownOptions = options
     .filter(
       ({ label, description = '' }) =>
@@ -79,15 +82,17 @@ export function OptionSheet<Value extends string>({
     .slice(0, MAX_SHOWN_OPTION_COUNT);
 
   function selectOption(option: Option<Value>): void {
-    sheetProps.onClose();
+    onClose();
     onChange(option.value);
   }
 
   return (
-    <BottomSheet {...sheetProps} isFullHeight={isSearchable}>
-      {isSearchable && <SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+    <>
+      {isSearchable(options) && (
+        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      )}
       {shownOptions.length === 0 && <Text color="textSecondary">{t('noResults')}</Text>}
-      <Column role="radiogroup" aria-label={sheetProps.title}>
+      <Column role="radiogroup" aria-label={title}>
         {shownOptions.map((option) => (
           <OptionRow
             key={option.value}
@@ -98,6 +103,21 @@ export function OptionSheet<Value extends string>({
           />
         ))}
       </Column>
+    </>
+  );
+}
+
+/** Chooses one option, then closes. */
+export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>): ReactElement {
+  const { isOpen, title, options, onClose } = props;
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={title}
+      isFullHeight={isSearchable(options)}
+      onClose={onClose}
+    >
+      <OptionList {...props} />
     </BottomSheet>
   );
 }

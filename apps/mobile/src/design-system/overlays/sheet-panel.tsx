@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,18 +8,22 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
+import { FieldScrollContent } from '../fields/field-scroll-content';
 import { Column, Row } from '../primitives/box';
-import { Text } from '../primitives/text';
+import { LimitedFontScale, Text } from '../primitives/text';
+import { useLayoutSize } from '../primitives/use-layout-size';
 import { DURATIONS_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { createAnimation, createFadeIn } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 import { Coverable } from './coverable';
 
 const MAX_SHEET_WIDTH = 560;
-const SLIDE_IN = {
-  animationName: { from: { transform: [{ translateY: 320 }] } },
-  animationDuration: DURATIONS_MS.sheetOpen,
-  animationTimingFunction: 'ease-out',
-} as const;
+const SLIDE_IN = createAnimation(
+  { from: { transform: [{ translateY: 320 }] } },
+  DURATIONS_MS.sheetOpen,
+);
+const SCRIM_FADE_IN = createFadeIn(DURATIONS_MS.sheetOpen);
+const REDUCED_FADE_IN = createFadeIn(DURATIONS_MS.reducedMotionFade);
 
 export interface SheetPanelProps {
   title?: string;
@@ -31,7 +35,49 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-/** A bottom sheet over its scrim. A route under `sheets/` renders it directly. */
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const { colors, isMotionReduced } = useTheme();
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.scrim },
+        isMotionReduced ? REDUCED_FADE_IN : SCRIM_FADE_IN,
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.fullHeight}
+      />
+    </Animated.View>
+  );
+}
+
+function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [{ height }, onLayout] = useLayoutSize();
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      onLayout={onLayout}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
+      <FieldScrollContent
+        scrollViewRef={scrollViewRef}
+        viewportHeight={height}
+        style={styles.content}
+      >
+        {children}
+      </FieldScrollContent>
+    </ScrollView>
+  );
+}
+
+/** A bottom sheet over its scrim. */
 export function SheetPanel({
   title,
   onClose,
@@ -48,15 +94,9 @@ export function SheetPanel({
     <Coverable>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + 12, backgroundColor: colors.scrim }]}
+        style={[styles.scrim, { paddingTop: insets.top + 12 }]}
       >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim onPress={onClose} />
         <Animated.View
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
@@ -64,7 +104,7 @@ export function SheetPanel({
             styles.panel,
             isFullHeight && styles.fullHeight,
             { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, 12) },
-            !isMotionReduced && SLIDE_IN,
+            isMotionReduced ? REDUCED_FADE_IN : SLIDE_IN,
           ]}
         >
           <GestureDetector gesture={swipeDown}>
@@ -80,16 +120,10 @@ export function SheetPanel({
               )}
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && (
             <Column gap={8} style={styles.footer}>
-              {footer}
+              <LimitedFontScale>{footer}</LimitedFontScale>
             </Column>
           )}
         </Animated.View>

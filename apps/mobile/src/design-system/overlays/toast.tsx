@@ -9,6 +9,7 @@ import { useServices } from '../../runtime/use-services';
 import { Banner } from '../display/banner';
 import { useAnnouncement } from '../primitives/use-announcement';
 import { DURATIONS_MS, RADII, SHADOWS } from '../theme/metrics';
+import { createFadeIn } from '../theme/motion';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -50,14 +51,7 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       accessible
       role="status"
-      style={[
-        styles.toast,
-        {
-          top: insets.top + 8,
-          animationName: { from: { opacity: 0 } },
-          animationDuration: DURATIONS_MS.selection,
-        },
-      ]}
+      style={[styles.toast, { top: insets.top + 8 }, createFadeIn(DURATIONS_MS.selection)]}
     >
       <Banner tone={toast.tone} message={toast.message} />
     </Animated.View>

@@ -4,9 +4,16 @@ import Animated from 'react-native-reanimated';
 
 import { useServices } from '../../runtime/use-services';
 import { DURATIONS_MS } from '../theme/metrics';
+import { createTransition } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESS_TRANSITION = createTransition(['opacity', 'transform'], DURATIONS_MS.press);
+const SELECTION_TRANSITION = createTransition(
+  ['opacity', 'transform', 'backgroundColor'],
+  [DURATIONS_MS.press, DURATIONS_MS.press, DURATIONS_MS.selection],
+);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -43,9 +50,8 @@ export function Touchable({
         {
           opacity: isPressed ? 0.8 : 1,
           transform: [{ scale: isPressed && !isMotionReduced ? 0.98 : 1 }],
-          transitionProperty: ['opacity', 'transform'],
-          transitionDuration: DURATIONS_MS.press,
         },
+        hasSelectionHaptic ? SELECTION_TRANSITION : PRESS_TRANSITION,
       ]}
       {...props}
     />

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { navigateBack } from '../../navigation/navigate-back';
 import { IconButton } from '../controls/icon-button';
 import { Column, Row } from '../primitives/box';
-import { Text } from '../primitives/text';
+import { LimitedFontScale, Text } from '../primitives/text';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../theme/metrics';
 
 const TITLE_VARIANTS = {
@@ -32,7 +32,7 @@ export interface ScreenHeaderProps {
 export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row gap={12} style={styles.bar}>
-      {children}
+      <LimitedFontScale>{children}</LimitedFontScale>
     </Row>
   );
 }

@@ -1,8 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useIsOnline } from '../../offline/use-is-online';
+import { FieldScrollContent } from '../fields/field-scroll-content';
 import { SCREEN_MARGIN, type Spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
@@ -50,15 +54,24 @@ export function ScreenScrollView({
   gap = 12,
   onRefresh,
 }: ScreenScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      // Restoring the previous offset would undo the scroll to an invalid field.
+      disableScrollOnKeyboardHide
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       style={{ flex: 1 }}
-      contentContainerStyle={[SCREEN_CONTENT_STYLE, { flexGrow: 1, gap }]}
+      contentContainerStyle={{ flexGrow: 1 }}
     >
-      {children}
+      <FieldScrollContent
+        scrollViewRef={scrollViewRef}
+        style={[SCREEN_CONTENT_STYLE, { flexGrow: 1, gap }]}
+      >
+        {children}
+      </FieldScrollContent>
     </KeyboardAwareScrollView>
   );
 }

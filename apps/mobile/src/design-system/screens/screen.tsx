@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../primitives/box';
+import { LimitedFontScale } from '../primitives/text';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -34,7 +35,7 @@ function BottomActionBar({
         style={[styles.actionBar, { borderColor: colors.border, paddingBottom }]}
       >
         <Column gap={8} style={[styles.actions, !isWide && styles.centered]}>
-          {children}
+          <LimitedFontScale>{children}</LimitedFontScale>
         </Column>
       </Column>
     </KeyboardStickyView>

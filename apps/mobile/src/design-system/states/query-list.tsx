@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { Button } from '../controls/button';
 import { Column } from '../primitives/box';
 import {
   SCREEN_CONTENT_STYLE,
@@ -76,10 +77,14 @@ export function QueryList<Item extends { id: string }>({
               {query.isFetchingNextPage && (
                 <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />
               )}
+              {query.error && query.hasNextPage && !query.isFetchingNextPage && (
+                <Button variant="text" label={t('retry')} onPress={loadNextPage} />
+              )}
               {!query.hasNextPage && footer}
             </Column>
           }
-          onEndReached={loadNextPage}
+          // FlashList reports its end again whenever `data` changes, which would repeat a failed request.
+          onEndReached={query.error ? undefined : loadNextPage}
           onEndReachedThreshold={1}
           // By default the list keeps its position, which hides an item inserted at the top.
           maintainVisibleContentPosition={{ disabled: true }}

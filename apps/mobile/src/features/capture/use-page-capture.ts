@@ -61,12 +61,17 @@ export function usePageCapture(purpose: FilePurpose): PageCapture {
     return true;
   }
 
+  function closeCapture(): void {
+    setState(CLOSED_STATE);
+    for (const { uri } of state.pages) void services.fileStore.deleteCachedFile(uri);
+  }
+
   return {
     ...state,
     importPages,
     openCamera: (pageIndex) => setState({ ...state, step: 'camera', pageIndex }),
     openReview: (pageIndex) => setState({ ...state, step: 'review', pageIndex }),
-    closeCapture: () => setState(CLOSED_STATE),
+    closeCapture,
     addPhoto: (page) => setState((currentState) => addPhoto(currentState, page)),
     updatePage: (page) => setState({ ...state, pages: replacePage(state, [page]) }),
     removePage: () => setState(removePage),

@@ -3,10 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  BottomSheet,
   Button,
   ConfirmationSheet,
-  DiscardChangesSheet,
+  FormSheet,
   FormSubmitButton,
   type SchemaForm,
 } from '../../design-system';
@@ -37,13 +36,12 @@ export function EntrySheet<Values extends FieldValues>({
   children,
 }: EntrySheetProps<Values>): ReactElement {
   const { t } = useTranslation(['cvBuilder', 'common']);
-  const [confirmation, setConfirmation] = useState<'discard' | 'remove'>();
-  const closeConfirmation = (): void => setConfirmation(undefined);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={title}
-      onClose={form.hasUnsavedChanges ? () => setConfirmation('discard') : onClose}
+      onClose={onClose}
       footer={<FormSubmitButton form={form} label={t(onRemove ? 'common:confirm' : 'add')} />}
     >
       {children}
@@ -51,21 +49,16 @@ export function EntrySheet<Values extends FieldValues>({
         <Button
           variant="dangerText"
           label={t('remove')}
-          onPress={() => setConfirmation('remove')}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
       <ConfirmationSheet
-        isOpen={confirmation === 'remove'}
+        isOpen={isConfirmingRemoval}
         title={t('removeTitle')}
         confirmLabel={t('remove')}
         onConfirm={() => onRemove?.()}
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirmingRemoval(false)}
       />
-      <DiscardChangesSheet
-        isOpen={confirmation === 'discard'}
-        onConfirm={onClose}
-        onClose={closeConfirmation}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }

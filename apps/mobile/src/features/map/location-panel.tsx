@@ -18,6 +18,7 @@ import {
   Section,
   StatusChip,
   TextLink,
+  useRefreshControl,
 } from '../../design-system';
 import { navigateBack } from '../../navigation/navigate-back';
 import { OfferListSkeleton, renderOfferCard } from '../offers/offer-card';
@@ -35,6 +36,7 @@ interface LocationPanelProps {
   selection: MapSelection;
   onSelect: (location: MapLocation) => void;
   onClear: () => void;
+  onRefresh: () => Promise<unknown>;
 }
 
 function NoOffersBanner(): ReactElement {
@@ -101,9 +103,11 @@ export function LocationPanel({
   selection: { cluster, commune },
   onSelect,
   onClear,
+  onRefresh,
 }: LocationPanelProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { formatName, formatOfferCount } = useClusterTexts();
+  const refreshControl = useRefreshControl(onRefresh);
   const selection: Cluster<MapLocation> | undefined = commune ? [commune] : cluster;
   // The nearest branch leads the list; the others must not push the offers out of sight.
   const allLocations = [...branches.slice(0, 1), ...communes, ...branches.slice(1)];
@@ -133,6 +137,7 @@ export function LocationPanel({
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LocationRow location={item} onPress={() => onSelect(item)} />}
           ItemSeparatorComponent={Divider}
+          refreshControl={refreshControl}
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />
       )}

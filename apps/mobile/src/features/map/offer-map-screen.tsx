@@ -57,6 +57,7 @@ export function OfferMapScreen(): ReactElement {
             selection={selection}
             onSelect={(location) => selectCluster([location])}
             onClear={() => setSelection({})}
+            onRefresh={mapQuery.refetch}
           />
         </Screen>
       )}

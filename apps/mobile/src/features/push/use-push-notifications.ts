@@ -1,6 +1,7 @@
 import { parsePushData } from '@relais/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../api';
 import { openPath } from '../../navigation/worker-tabs';
@@ -10,6 +11,7 @@ import { usePushPermissionPrompt } from './use-push-permission-prompt';
 
 /** As a query, the registration runs again on reconnection and in the foreground: tokens change. */
 function useDeviceTokenRegistration(): void {
+  const { t } = useTranslation('push');
   const { push } = useServices();
   const { permission } = usePushPermission();
   const apiClient = useApiClient();
@@ -17,7 +19,7 @@ function useDeviceTokenRegistration(): void {
     queryKey: ['deviceToken'],
     enabled: permission === 'granted',
     async queryFn() {
-      const deviceToken = await push.getDeviceToken();
+      const deviceToken = await push.getDeviceToken(t('channelName'));
       await apiClient.registerDeviceToken({ body: deviceToken });
       return deviceToken;
     },

@@ -2,13 +2,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../runtime/use-services';
-import type { PushPermission } from '../../services/push-service';
+import type { Permission } from '../../services/permission';
 
 const PERMISSION_QUERY_KEY = ['pushPermission'];
 
 /** The permission is read again when the user returns from the system settings. */
 export function usePushPermission(): {
-  permission: PushPermission | undefined;
+  permission: Permission | undefined;
   requestPermission: () => void;
 } {
   const { t } = useTranslation('push');

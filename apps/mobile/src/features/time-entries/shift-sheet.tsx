@@ -15,10 +15,10 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import {
-  BottomSheet,
   Card,
   DetailRow,
   FormSelectField,
+  FormSheet,
   FormSubmitButton,
   FormTextField,
   IconText,
@@ -119,8 +119,8 @@ export function ShiftSheet({
   }));
 
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={title}
       onClose={onClose}
       footer={
@@ -142,6 +142,6 @@ export function ShiftSheet({
         otherEntries={timesheet.timeEntries.filter(({ id }) => id !== timeEntry?.id)}
       />
       {requiresReason && <FormTextField form={form} name="reason" label={t('reason')} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

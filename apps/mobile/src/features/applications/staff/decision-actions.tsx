@@ -100,11 +100,9 @@ export function DecisionActions({
       ) : (
         <FollowUpAction application={application} />
       )}
-      <InterviewSheet
-        application={application}
-        isOpen={decision === 'interview'}
-        onClose={closeSheet}
-      />
+      {decision === 'interview' && (
+        <InterviewSheet application={application} onClose={closeSheet} />
+      )}
       {decision && decision !== 'interview' && (
         <AnswerSheet application={application} answer={decision} onClose={closeSheet} />
       )}

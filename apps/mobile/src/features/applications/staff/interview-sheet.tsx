@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../../api';
 import {
-  BottomSheet,
   FieldRow,
   FormDateTimeField,
+  FormSheet,
   FormSubmitButton,
   FormTextField,
   useSchemaForm,
@@ -15,15 +15,10 @@ import { useFormats } from '../../../i18n/use-formats';
 
 interface InterviewSheetProps {
   application: StaffApplication;
-  isOpen: boolean;
   onClose: () => void;
 }
 
-export function InterviewSheet({
-  application,
-  isOpen,
-  onClose,
-}: InterviewSheetProps): ReactElement {
+export function InterviewSheet({ application, onClose }: InterviewSheetProps): ReactElement {
   const { t } = useTranslation('applicationsStaff', { keyPrefix: 'interview' });
   const { today } = useFormats();
   const scheduleInterview = useApiMutation('scheduleInterview');
@@ -37,8 +32,8 @@ export function InterviewSheet({
     },
   });
   return (
-    <BottomSheet
-      isOpen={isOpen}
+    <FormSheet
+      form={form}
       title={t(interview ? 'moveTitle' : 'title')}
       onClose={onClose}
       footer={
@@ -50,6 +45,6 @@ export function InterviewSheet({
         <FormDateTimeField form={form} name="time" mode="time" label={t('time')} />
       </FieldRow>
       <FormTextField form={form} name="address" label={t('address')} isLast />
-    </BottomSheet>
+    </FormSheet>
   );
 }

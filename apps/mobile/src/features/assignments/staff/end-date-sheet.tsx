@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../../api';
 import {
-  BottomSheet,
   FormDateTimeField,
+  FormSheet,
   FormSubmitButton,
   Text,
   useSchemaForm,
@@ -43,27 +43,26 @@ export function EndDateSheet({ assignment, action, onClose }: EndDateSheetProps)
     },
   });
 
-  if (isDocumentWarning(changeEndDate.error)) {
-    return (
-      <DocumentProblemSheet
-        error={changeEndDate.error}
-        userId={user.id}
-        onConfirmWarning={form.submitForm}
-        onClose={changeEndDate.reset}
-      />
-    );
-  }
+  const hasDocumentWarning = isDocumentWarning(changeEndDate.error);
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={t(action)}
       onClose={onClose}
-      footer={<FormSubmitButton form={form} label={t('saveAndNotify')} />}
+      footer={!hasDocumentWarning && <FormSubmitButton form={form} label={t('saveAndNotify')} />}
     >
       <Text color="textSecondary">
         {t('currentEnd', { date: formatDate(endDate, 'weekdayDateLong') })}
       </Text>
       <FormDateTimeField {...dateLimits} form={form} name="endDate" label={t('newEndDate')} />
-    </BottomSheet>
+      {hasDocumentWarning && (
+        <DocumentProblemSheet
+          error={changeEndDate.error}
+          userId={user.id}
+          onConfirmWarning={form.submitForm}
+          onClose={changeEndDate.reset}
+        />
+      )}
+    </FormSheet>
   );
 }

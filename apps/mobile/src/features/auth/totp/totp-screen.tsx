@@ -1,4 +1,5 @@
 import { totpFormSchema, type Credentials, type TotpEnrolment } from '@relais/contracts';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
@@ -72,6 +73,8 @@ export function TotpScreen({
     defaultValues: { totpCode: '' },
     onSubmit: ({ totpCode }) => signIn({ ...credentials, totpCode }),
   });
+  // Android's back button and the iOS back gesture return to the password step.
+  usePreventRemove(true, onBack);
 
   return (
     <Screen onBack={onBack} footer={<FormSubmitButton form={form} label={t(`${step}.submit`)} />}>

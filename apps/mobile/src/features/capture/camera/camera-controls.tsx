@@ -8,6 +8,8 @@ import Animated from 'react-native-reanimated';
 import {
   Button,
   Column,
+  createAnimation,
+  DURATIONS_MS,
   Icon,
   RADII,
   Row,
@@ -21,11 +23,10 @@ import type { PageCapture } from '../use-page-capture';
 /** A shorter window gives the height of the page slots to the preview. */
 const MIN_SLOTS_WINDOW_HEIGHT = 640;
 
-const SCALE_TO_THUMBNAIL = {
-  animationName: { from: { opacity: 0.4, transform: [{ translateY: -240 }, { scale: 4 }] } },
-  animationDuration: 250,
-  animationTimingFunction: 'ease-out',
-} as const;
+const SCALE_TO_THUMBNAIL = createAnimation(
+  { from: { opacity: 0.4, transform: [{ translateY: -240 }, { scale: 4 }] } },
+  DURATIONS_MS.photoCapture,
+);
 
 function PageSlot({
   capture,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../../api';
 import {
-  BottomSheet,
+  FormSheet,
   FormSubmitButton,
   FormTextField,
   IconTile,
@@ -29,8 +29,8 @@ function PayrollNumberSheet({
     onSubmit: (body) => updatePerson.mutateAsync({ params: { id: person.id }, body }).then(onClose),
   });
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={t('payrollNumber.edit')}
       onClose={onClose}
       footer={<FormSubmitButton form={form} label={t('common:save')} />}
@@ -44,7 +44,7 @@ function PayrollNumberSheet({
         autoFocus
         isLast
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

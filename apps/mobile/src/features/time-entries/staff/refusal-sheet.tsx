@@ -2,12 +2,7 @@ import { decisionReasonSchema, MAX_DECISION_REASON_LENGTH } from '@relais/contra
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  FormSubmitButton,
-  FormTextField,
-  useSchemaForm,
-} from '../../../design-system';
+import { FormSheet, FormSubmitButton, FormTextField, useSchemaForm } from '../../../design-system';
 
 interface RefusalSheetProps {
   title: string;
@@ -24,8 +19,8 @@ export function RefusalSheet({ title, onSubmit, onClose }: RefusalSheetProps): R
     onSubmit: ({ reason }) => onSubmit(reason).then(onClose),
   });
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={title}
       onClose={onClose}
       footer={<FormSubmitButton form={form} variant="danger" label={t('rejectAndNotify')} />}
@@ -37,6 +32,6 @@ export function RefusalSheet({ title, onSubmit, onClose }: RefusalSheetProps): R
         label={t('timeEntries:reason')}
         characterLimit={MAX_DECISION_REASON_LENGTH}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

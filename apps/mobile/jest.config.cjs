@@ -10,6 +10,8 @@ const UNTRANSPILED_PACKAGES = [
 
 // Workers inherit the variable; screens format instants in the phone's time zone.
 process.env.TZ = 'Europe/Paris';
+// test/setup.ts checks the last screen of each test before it unmounts it.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 
 import { openApp, signInDemoAccount, VIEWPORTS } from './open-app';
 import { checkAccessibility, checkLayout, collectPageErrors } from './page-checks';
+import { scaleText } from './scale-text';
 
 export const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
 const INTERNAL_ERROR = {
@@ -91,6 +92,10 @@ function captureContent(visit) {
       await waitUntilLoaded(page);
       await saveScreenshot(viewportName);
     }
+    await page.setViewportSize(VIEWPORTS.phone);
+    await waitUntilLoaded(page);
+    await scaleText(page, 2);
+    await saveScreenshot('largeText');
   });
 }
 

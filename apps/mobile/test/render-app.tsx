@@ -9,6 +9,7 @@ import { AppProviders } from '../src/runtime/app-providers';
 import { TOKENS_KEY, USER_KEY } from '../src/runtime/auth-session';
 import { createAppRuntime } from '../src/runtime/create-app-runtime';
 import { createFakeDevice } from './fakes/create-fake-device';
+import { recordScreenFaults } from './screen-checks';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -16,11 +17,16 @@ export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 
 
 let runningApp;
 
+export function createRouteContext() {
+  return getMockContext(ROUTES_DIRECTORY);
+}
+
 /** Terminates the running app. What it stored stays in its `device`. */
 export async function closeApp() {
   const app = runningApp;
   runningApp = undefined;
   if (!app) return;
+  recordScreenFaults();
   app.view.unmount();
   app.runtime.stopRuntime();
   await app.device.network.waitUntilIdle();
@@ -48,7 +54,7 @@ export async function renderApp({
   // Not renderRouter: its fake timers would drop the timers that the first render starts.
   const view = render(
     <AppProviders runtime={runtime}>
-      <ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={initialUrl} />
+      <ExpoRoot context={createRouteContext()} location={initialUrl} />
     </AppProviders>,
   );
 

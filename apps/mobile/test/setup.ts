@@ -1,12 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { closeApp } from './render-app';
+import { takeScreenFaults } from './screen-checks';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
+// expo-router/testing-library installs this mock, which lacks the CSS easing functions.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  cubicBezier: jest.requireActual('react-native-reanimated').cubicBezier,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -17,7 +23,7 @@ jest.mock(
 
 configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? 20_000) });
 
-let consoleErrors;
+let consoleErrors = [];
 
 beforeEach(async () => {
   consoleErrors = [];
@@ -29,6 +35,8 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await closeApp();
+  await cleanupAsync();
+  expect(takeScreenFaults()).toEqual([]);
   // Responses and live events arrive from a real server, at times that no act() call can enclose.
   expect(consoleErrors.filter((message) => !message.includes('act(...)'))).toEqual([]);
 });

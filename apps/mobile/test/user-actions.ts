@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { recordScreenFaults } from './screen-checks';
+
 /** Waits for an enabled control with this role and name, then presses it. */
 export async function pressControl(role, name) {
   // Under an open sheet, the last match is the sheet's.
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+  recordScreenFaults();
+  fireEvent.press(control);
 }
 
 export function pressButton(name) {

@@ -4,8 +4,8 @@ import { createFakeDevice } from '../fakes/create-fake-device';
 import { renderApp } from '../render-app';
 import { fillField, pickDateTime, pressButton, pressControl, selectOption } from '../user-actions';
 
-async function submitSignUp({ postcode = '69003' } = {}) {
-  await renderApp();
+async function submitSignUp({ postcode = '69003', device } = {}) {
+  await renderApp({ device });
   await pressButton('Créer mon compte');
   await fillField('Prénom', 'Inès');
   await fillField('Nom', 'Benali');
@@ -35,6 +35,15 @@ describe('sign-up', () => {
       .createClient()
       .signIn({ body: { email: 'ines@example.com', password: 'Relais2027' } });
     expect(user.role).toBe('candidate');
+  });
+
+  it('opens the shared offer that started the app', async () => {
+    const device = createFakeDevice();
+    device.links.launchUrl = `relais://offers/${(await server.createOffer()).id}`;
+
+    await submitSignUp({ device });
+
+    expect(await screen.findByRole('button', { name: 'Postuler' })).toBeOnTheScreen();
   });
 
   it('names the missing digit beside the password', async () => {

@@ -57,8 +57,8 @@ export function Text({
       maxFontSizeMultiplier={scaleLimit}
       style={[
         typography,
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        isFlexible && { flex: 1, minWidth: 0 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        isFlexible && { flex: 1 },
         style,
       ]}
       {...props}

@@ -17,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Column, IconText, Section, TextLink, useToasts } from '../../../design-system';
 import { useServices } from '../../../runtime/use-services';
 import { useAvailabilityText } from '../../profile/availability-row';
+import { buildMailtoUrl } from '../../people/staff/build-mailto-url';
 import { ApplicationMessage, ApplicationTimeline } from '../application-timeline';
 import { useInterviewTime } from '../use-interview-time';
 
@@ -56,7 +57,7 @@ function ContactSection({ applicant }: Pick<StaffApplication, 'applicant'>): Rea
           />
         )}
         {email !== null && (
-          <TextLink icon={Mail} label={email} onPress={() => openUrl(`mailto:${email}`)} />
+          <TextLink icon={Mail} label={email} onPress={() => openUrl(buildMailtoUrl(email))} />
         )}
       </Column>
       {!isManaged && <IconText text={t('otherBranch', { branchName })} />}

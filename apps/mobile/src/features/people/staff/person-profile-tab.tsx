@@ -21,6 +21,7 @@ import {
 import { useFormats } from '../../../i18n/use-formats';
 import { useServices } from '../../../runtime/use-services';
 import { useAvailabilityText } from '../../profile/availability-row';
+import { buildMailtoUrl } from './build-mailto-url';
 import { PayrollNumberRow } from './payroll-number-row';
 
 function PreferencesSection({ profile }: { profile: Profile }): ReactElement {
@@ -99,11 +100,7 @@ function ContactCard({ person }: { person: Person }): ReactElement {
           trailing={
             !person.isEmailVerified && <StatusChip tone="warning" label={t('emailUnverified')} />
           }
-          onPress={() =>
-            void links
-              .openUrl(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
-              .catch(showError)
-          }
+          onPress={() => void links.openUrl(buildMailtoUrl(email)).catch(showError)}
         />
       )}
       <PayrollNumberRow person={person} />

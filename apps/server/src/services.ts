@@ -42,7 +42,7 @@ export interface FileStorage {
 }
 
 /** The outside effects that an entry point hands in. */
-export interface Adapters {
+interface Adapters {
   clock: Clock;
   mailSender: MailSender;
   pushSender: PushSender;

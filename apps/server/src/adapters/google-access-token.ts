@@ -6,7 +6,7 @@ import { object, string } from 'yup';
 export const GOOGLE_TIMEOUT_MS = 10_000;
 const EXPIRY_MARGIN_SECONDS = 60;
 
-export interface ServiceAccount {
+interface ServiceAccount {
   projectId: string;
   email: string;
   privateKey: KeyObject;

@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 
 import type { Services } from '../services';
 
-export interface CommandContext {
+interface CommandContext {
   services: Services;
   args: string[];
   options: Record<string, unknown>;

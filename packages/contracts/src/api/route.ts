@@ -4,7 +4,7 @@ export const ROLES = ['candidate', 'temp', 'staff'] as const;
 export type Role = (typeof ROLES)[number];
 
 /** `anonymous` needs no token; `administrator` is staff with `isAdministrator`. */
-export type AllowedRole = Role | 'administrator' | 'anonymous';
+type AllowedRole = Role | 'administrator' | 'anonymous';
 
 /** The roles of the people whom a branch manages. */
 export const WORKER_ROLES = ['candidate', 'temp'] as const;

@@ -9,7 +9,7 @@ import { notifyUser, type NotificationContent } from '../notifications/notify-us
 import { assertNotPurged } from '../people/assert-not-purged';
 import { getWorkerAccount } from './worker-accounts';
 
-function createMoveNotification(branchId: string, branchName: string): NotificationContent {
+function buildMoveNotification(branchId: string, branchName: string): NotificationContent {
   return {
     type: 'branch_changed',
     category: 'account',
@@ -49,7 +49,7 @@ export function moveUser(
       .executeTakeFirstOrThrow();
     assertNotPurged(user);
     const { branchName } = await getWorkerAccount(transaction, userId);
-    await notifyUser(transaction, userId, createMoveNotification(branchId, branchName), createdAt);
+    await notifyUser(transaction, userId, buildMoveNotification(branchId, branchName), createdAt);
     await recordAuditEvent(transaction, {
       actorId,
       action: 'user.moved',

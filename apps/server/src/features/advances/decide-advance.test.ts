@@ -118,13 +118,21 @@ it('rejects the payment of an advance that is not approved', async () => {
   await expect(staff.client.markAdvancePaid({ params })).rejects.toMatchObject({ status: 409 });
 });
 
-it('audits and notifies each decision', async () => {
+it('audits each decision', async () => {
   const { worker, params } = await createRequest();
 
   await staff.client.approveAdvance({ params });
   await staff.client.markAdvancePaid({ params });
 
   expect(await getAuditActions(staff)).toEqual(['advance.approved', 'advance.paid']);
+});
+
+it('notifies the worker of each decision', async () => {
+  const { worker, params } = await createRequest();
+
+  await staff.client.approveAdvance({ params });
+  await staff.client.markAdvancePaid({ params });
+
   expect(await getNotificationTypes(worker)).toEqual(['advance_paid', 'advance_approved']);
 });
 

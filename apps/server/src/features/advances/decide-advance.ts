@@ -8,7 +8,7 @@ import {
   recordDecision,
   runDecision,
   type DecisionContext,
-} from '../assignments/worker-records';
+} from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import type { ManagedUser } from '../auth/staff-access';
 import { approveWorkerEntries } from '../time-entries/approve-time-entries';

@@ -9,8 +9,8 @@ import {
 
 import { fetchPage, mapPage } from '../../database/fetch-page';
 import type { Services } from '../../services';
-import { selectWorkerSummary } from '../assignments/worker-records';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 import { filterWorkerWeek, listWeekEntries } from '../time-entries/time-entry-rows';
 import { listWeekAdvances } from './advance-rows';
 
@@ -32,7 +32,7 @@ export async function listStaffAdvances(
   let query = database
     .selectFrom('advances')
     .selectAll()
-    .select(selectWorkerSummary('advances'))
+    .select(selectPersonSummary('advances.userId').as('user'))
     .where('branchId', 'in', staff.staffBranchIds);
   if (userId) query = query.where('userId', '=', userId);
   if (weekStart) query = query.where('weekStart', '=', weekStart);

@@ -161,6 +161,15 @@ describe('request', () => {
     });
   });
 
+  it('can be cancelled while requested', async () => {
+    const worker = await createTempWorker(TWENTY_HOURS);
+    const { id } = await createAdvance(worker);
+
+    expect(await worker.client.cancelAdvance({ params: { id } })).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
   it('cannot be cancelled once approved', async () => {
     const worker = await createTempWorker(TWENTY_HOURS);
     const { id } = await createAdvance(worker, { status: 'approved' });

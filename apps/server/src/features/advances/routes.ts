@@ -3,11 +3,12 @@ import { apiRoutes } from '@relais/contracts';
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
 import { getAdvance } from './advance-rows';
+import { cancelAdvance } from './cancel-advance';
 import { approveAdvance, markAdvancePaid, refuseAdvance } from './decide-advance';
 import { getAdvanceEligibility } from './get-advance-eligibility';
 import { getAdvanceReview } from './get-advance-review';
 import { listAdvances, listStaffAdvances } from './list-advances';
-import { cancelAdvance, requestAdvance } from './request-advance';
+import { requestAdvance } from './request-advance';
 
 export const advancesFeature: Feature = {
   routeHandlers: [

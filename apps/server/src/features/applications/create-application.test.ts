@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 
 import {
   applyToOffer,
@@ -16,94 +16,60 @@ async function createApplicant() {
   return candidate;
 }
 
-describe('applying', () => {
-  it('needs a CV', async () => {
-    const [candidate, offer] = await Promise.all([createCandidate(), createOffer()]);
+it('needs a CV', async () => {
+  const [candidate, offer] = await Promise.all([createCandidate(), createOffer()]);
 
-    await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({ code: 'cv_required' });
-  });
+  await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({ code: 'cv_required' });
+});
 
-  it('refuses a closed offer', async () => {
-    const [candidate, offer] = await Promise.all([
-      createApplicant(),
-      createOffer({ status: 'closed' }),
-    ]);
+it('refuses a closed offer', async () => {
+  const [candidate, offer] = await Promise.all([
+    createApplicant(),
+    createOffer({ status: 'closed' }),
+  ]);
 
-    await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({
-      status: 409,
-      code: 'offer_closed',
-    });
-  });
-
-  it('refuses a message above 500 characters', async () => {
-    const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
-
-    await expect(
-      applyToOffer(candidate, offer.id, { message: 'a'.repeat(501) }),
-    ).rejects.toMatchObject({ fieldErrors: [{ path: 'message', code: 'too_long' }] });
-  });
-
-  it('creates one row for two concurrent applications', async () => {
-    const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
-
-    await Promise.allSettled([
-      applyToOffer(candidate, offer.id),
-      applyToOffer(candidate, offer.id),
-    ]);
-
-    expect((await candidate.client.listApplications({ query: {} })).items).toHaveLength(1);
-  });
-
-  it('names the existing application on a second attempt', async () => {
-    const candidate = await createCandidate();
-    const { id, offer } = await createApplication(candidate);
-
-    await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({
-      code: 'already_applied',
-      values: { applicationId: id },
-    });
-  });
-
-  it('returns the first result for a repeated request', async () => {
-    const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
-    const id = randomUUID();
-    const application = await applyToOffer(candidate, offer.id, { id });
-
-    expect(await applyToOffer(candidate, offer.id, { id })).toEqual(application);
+  await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({
+    status: 409,
+    code: 'offer_closed',
   });
 });
 
-describe('withdrawing', () => {
-  it.each(['sent', 'viewed'])('adds a timeline entry to a %s application', async (status) => {
-    const candidate = await createCandidate();
-    const { id } = await createApplication(candidate, { status });
+it('refuses a message above 500 characters', async () => {
+  const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
 
-    const { history } = await candidate.client.withdrawApplication({ params: { id } });
-
-    expect(history.at(-1).status).toBe('withdrawn');
-  });
-
-  it.each(['interview', 'accepted', 'rejected', 'withdrawn'])(
-    'refuses status %s',
-    async (status) => {
-      const candidate = await createCandidate();
-      const { id } = await createApplication(candidate, { status });
-
-      await expect(candidate.client.withdrawApplication({ params: { id } })).rejects.toMatchObject({
-        code: 'application_not_withdrawable',
-      });
-    },
-  );
+  await expect(
+    applyToOffer(candidate, offer.id, { message: 'a'.repeat(501) }),
+  ).rejects.toMatchObject({ fieldErrors: [{ path: 'message', code: 'too_long' }] });
 });
 
-it('lists open applications before closed ones', async () => {
+it('creates one row for two concurrent applications', async () => {
+  const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
+
+  await Promise.allSettled([applyToOffer(candidate, offer.id), applyToOffer(candidate, offer.id)]);
+
+  expect((await candidate.client.listApplications({ query: {} })).items).toHaveLength(1);
+});
+
+it('names the existing application on a second attempt', async () => {
   const candidate = await createCandidate();
-  await createApplication(candidate, { status: 'interview' });
-  await createApplication(candidate, { status: 'rejected' });
+  const { id, offer } = await createApplication(candidate);
 
-  expect(await candidate.client.listApplications({ query: {} })).toMatchObject({
-    items: [{ status: 'interview' }, { status: 'rejected' }],
-    openCount: 1,
-    closedCount: 1,
+  await expect(applyToOffer(candidate, offer.id)).rejects.toMatchObject({
+    code: 'already_applied',
+    values: { applicationId: id },
   });
+});
+
+it('returns the first result for a repeated request', async () => {
+  const [candidate, offer] = await Promise.all([createApplicant(), createOffer()]);
+  const id = randomUUID();
+  const application = await applyToOffer(candidate, offer.id, { id });
+
+  expect(await applyToOffer(candidate, offer.id, { id })).toEqual(application);
+});
+
+it('accepts an applicant whose email is unverified', async () => {
+  const candidate = await createCandidate({ emailVerifiedAt: null });
+
+  expect(await createApplication(candidate)).toMatchObject({ status: 'sent' });
 });

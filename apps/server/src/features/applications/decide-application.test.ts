@@ -9,6 +9,7 @@ import {
   downloadFile,
   getAuditActions,
   getNotificationTypes,
+  submitDocument,
   TEST_INTERVIEW,
 } from '../../../test/fixtures';
 
@@ -112,6 +113,13 @@ describe("an application to another branch's offer", () => {
 
     expect(applicant).toMatchObject({ phone: '+33612345678', isManaged: false });
     expect(await downloadFile(offerStaff, cvFile.id)).toHaveLength(cvFile.sizeBytes);
+  });
+
+  it("hides the applicant's documents from the offer's branch", async () => {
+    const { offerStaff, candidate } = await createOtherBranchInbox();
+    const { files } = await submitDocument(candidate);
+
+    await expect(downloadFile(offerStaff, files[0].id)).rejects.toMatchObject({ status: 404 });
   });
 
   it("is not in the inbox of the applicant's branch", async () => {

@@ -4,7 +4,7 @@ import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
 import { selectApplicationSummaries } from './get-application';
 
-export function countApplications(
+function countApplications(
   database: Database,
   userId: string,
 ): Promise<Pick<ApplicationPage, 'openCount' | 'closedCount'>> {

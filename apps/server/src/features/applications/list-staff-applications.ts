@@ -1,13 +1,13 @@
 import type { StaffApplicationPage, StaffApplicationQuery } from '@relais/contracts';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 import { selectApplicationSummaries } from './get-application';
 
 /** The applications that await a decision from these branches. */
-export async function countOpenApplications(
+async function countOpenApplications(
   database: Database,
   branchIds: string[],
   offerId?: string,
@@ -29,16 +29,7 @@ export async function listStaffApplications(
 ): Promise<StaffApplicationPage> {
   const isOpen = state === 'open';
   const applicationsQuery = selectApplicationSummaries(database)
-    .select((builder) =>
-      jsonObjectFrom(
-        builder
-          .selectFrom('users')
-          .select(['users.id', 'firstName', 'lastName'])
-          .whereRef('users.id', '=', 'applications.userId'),
-      )
-        .$notNull()
-        .as('applicant'),
-    )
+    .select(selectPersonSummary('applications.userId').as('applicant'))
     .where('branchId', 'in', staffBranchIds)
     .where(({ and }) => and({ isOpen, offerId }));
   const [page, openCount] = await Promise.all([

@@ -10,7 +10,7 @@ export type ApplicationDecision =
   { status: 'accepted' | 'rejected' } | { status: 'interview'; interview: Interview };
 type StaffAction = ApplicationDecision | { status: 'viewed' };
 
-function createNotificationTexts(action: StaffAction, offerTitle: string): NotificationTexts {
+function buildNotificationTexts(action: StaffAction, offerTitle: string): NotificationTexts {
   switch (action.status) {
     case 'viewed':
       return {
@@ -85,7 +85,7 @@ export async function recordStaffAction(
       type: `application_${action.status}`,
       category: 'applications',
       path: `/applications/${id}`,
-      texts: createNotificationTexts(action, offerTitle),
+      texts: buildNotificationTexts(action, offerTitle),
     },
     createdAt,
   );

@@ -53,11 +53,18 @@ it('extends nothing while a warning is unconfirmed', async () => {
   expect(await listEndDates()).toEqual(['2027-01-29', '2027-01-29']);
 });
 
-it('extends every assignment and tells its worker', async () => {
+it('extends every assignment', async () => {
   await staff.client.extendAssignments({
     body: { ...request, confirmedAssignmentIds: [lea.assignment.id] },
   });
 
   expect(await listEndDates()).toEqual(['2027-02-26', '2027-02-26']);
+});
+
+it('notifies the worker of an extended assignment', async () => {
+  await staff.client.extendAssignments({
+    body: { ...request, confirmedAssignmentIds: [lea.assignment.id] },
+  });
+
   expect(await getNotificationTypes(lea)).toEqual(['assignment_extended']);
 });

@@ -2,8 +2,9 @@ import type { BulkExtensionRequest, ExtensionCheck } from '@relais/contracts';
 
 import { HttpError, NotFoundError } from '../../http/errors';
 import { extendAssignment, lockExtendableAssignment } from '../assignments/change-assignment';
-import { selectWorkerSummary, type DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { listMissingRequiredTypes } from '../documents/effective-documents';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 type SelectedAssignment = Pick<ExtensionCheck, 'id' | 'user' | 'clientName' | 'jobTitle'>;
 
@@ -13,7 +14,7 @@ async function listManagedAssignments(
 ): Promise<SelectedAssignment[]> {
   const assignments = await transaction
     .selectFrom('assignments')
-    .select(['id', 'clientName', 'jobTitle', selectWorkerSummary('assignments')])
+    .select(['id', 'clientName', 'jobTitle', selectPersonSummary('assignments.userId').as('user')])
     .where('id', 'in', assignmentIds)
     .where('branchId', 'in', staff.staffBranchIds)
     // Locking workers in id order prevents a deadlock with another bulk change.

@@ -11,8 +11,8 @@ import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/create-database';
 import type { Tables } from '../../database/tables';
 import { getLocalDate } from '../../time-zones';
+import { selectPersonSummary } from '../people/select-person-summary';
 import type { AssignmentRow } from './tables';
-import { selectWorkerSummary } from './worker-records';
 
 type SelectedRow = AssignmentRow & { user: PersonSummary; timeZone: string; isEvaluated: boolean };
 
@@ -23,7 +23,7 @@ export function selectAssignments(
     .selectFrom('assignments')
     .selectAll()
     .select([
-      selectWorkerSummary('assignments'),
+      selectPersonSummary('assignments.userId').as('user'),
       sql<string>`(select time_zone from branches where id = assignments.branch_id)`.as('timeZone'),
       sql<boolean>`exists (select from evaluations where assignment_id = assignments.id)`.as(
         'isEvaluated',

@@ -7,6 +7,7 @@ import type { Updateable } from 'kysely';
 
 import { ConflictError } from '../../http/errors';
 import { getLocalDate } from '../../time-zones';
+import { lockRecordOwner, type DecisionContext } from '../audit/staff-decisions';
 import type { ManagedUser } from '../auth/staff-access';
 import { assertNotPurged } from '../people/assert-not-purged';
 import {
@@ -18,7 +19,6 @@ import { buildDetailColumns } from './assignment-rows';
 import { lockOwnAssignment } from './get-assignment';
 import { recordAssignmentChange, type AssignmentChange } from './record-assignment-change';
 import type { AssignmentRow, AssignmentsTables } from './tables';
-import { lockRecordOwner, type DecisionContext } from './worker-records';
 
 type LockedAssignment = AssignmentRow & { worker: ManagedUser };
 

@@ -7,6 +7,7 @@ import { publishUserChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
 import { getLocalDate } from '../../time-zones';
 import { recordAuditEvent } from '../audit/record-audit-event';
+import { runDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getManagedUser, lockUser, type ManagedUser } from '../auth/staff-access';
 import { listMissingRequiredTypes } from '../documents/effective-documents';
@@ -18,7 +19,6 @@ import {
 import { buildDetailColumns } from './assignment-rows';
 import { getStaffAssignment } from './get-assignment';
 import { recordAssignmentChange } from './record-assignment-change';
-import { runDecision, type DecisionContext } from './worker-records';
 
 async function assertApplicationAccepted(
   database: Database,

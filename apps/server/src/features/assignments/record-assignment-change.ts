@@ -1,8 +1,8 @@
 import type { Localized } from '@relais/contracts';
 
+import { recordDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { ManagedUser } from '../auth/staff-access';
 import type { AssignmentRow } from './tables';
-import { recordDecision, type DecisionContext } from './worker-records';
 
 const NOTIFICATION_TITLES = {
   created: { fr: 'Nouvelle mission', en: 'New assignment' },

@@ -2,6 +2,7 @@ import { apiRoutes } from '@relais/contracts';
 
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
+import { runDecision } from '../audit/staff-decisions';
 import {
   cancelAssignment,
   endAssignmentEarly,
@@ -11,7 +12,6 @@ import {
 import { createAssignment } from './create-assignment';
 import { getAssignment, getStaffAssignment } from './get-assignment';
 import { listAssignments, listStaffAssignments } from './list-assignments';
-import { runDecision } from './worker-records';
 
 export const assignmentsFeature: Feature = {
   routeHandlers: [

@@ -1,9 +1,9 @@
 import type { AuditLogEntry, AuditLogQuery, Page, PersonSummary } from '@relais/contracts';
-import { sql, type RawBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 const RESOURCE_NAME_COLUMN = sql<string | null>`coalesce(
   details ->> 'name',
@@ -16,14 +16,6 @@ export function listAuditEvents(
   database: Database,
   { actorId, subjectUserId, cursor }: AuditLogQuery,
 ): Promise<Page<AuditLogEntry>> {
-  const selectPerson = (column: 'actorId' | 'subjectUserId'): RawBuilder<PersonSummary | null> =>
-    jsonObjectFrom(
-      database
-        .selectFrom('users')
-        .select(['id', 'firstName', 'lastName'])
-        .where('users.id', '=', sql.ref<string>(`auditEvents.${column}`)),
-    );
-
   let query = database
     .selectFrom('auditEvents')
     .select([
@@ -32,8 +24,8 @@ export function listAuditEvents(
       'resourceId',
       RESOURCE_NAME_COLUMN,
       'createdAt',
-      selectPerson('actorId').as('actor'),
-      selectPerson('subjectUserId').as('subject'),
+      selectPersonSummary<PersonSummary | null>('auditEvents.actorId').as('actor'),
+      selectPersonSummary<PersonSummary | null>('auditEvents.subjectUserId').as('subject'),
     ]);
   if (actorId) query = query.where('actorId', '=', actorId);
   if (subjectUserId) query = query.where('subjectUserId', '=', subjectUserId);

@@ -17,7 +17,7 @@ const MAX_ATTEMPT_COUNT = 5;
 /** Proof of access to a mailbox. `userId` is null for an unknown email. */
 export type EmailProof = { linkToken: string } | { userId: string | null; code: string };
 
-export interface CheckedEmailCode {
+interface CheckedEmailCode {
   userId: string;
   /** Deletes the code and its link; throws if a concurrent request did so first. */
   consumeCode: (transaction: Transaction) => Promise<void>;

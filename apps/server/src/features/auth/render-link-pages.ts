@@ -7,7 +7,7 @@ import { LINK_PAGE_TEXTS } from './link-page-texts';
 const INPUT_STYLE =
   'display:block;box-sizing:border-box;width:100%;margin:6px 0;padding:16px;border:1px solid #7F8983;border-radius:14px;font-size:16px';
 
-export interface ResetFormState {
+interface ResetFormState {
   password?: string;
   phone?: string;
   invalidPaths?: string[];

@@ -89,3 +89,11 @@ it('sends an email for a replaced bank document, not for the first one', async (
     { subject: expect.stringContaining('nouveau RIB') },
   ]);
 });
+
+it("answers 404 to another user's file id", async () => {
+  const file = await uploadFile(await createCandidate());
+
+  await expect(submitDocument(candidate, { fileIds: [file.id] })).rejects.toMatchObject({
+    status: 404,
+  });
+});

@@ -20,7 +20,7 @@ export function matchDocumentKey({ userId, type, label }: DocumentKey): Expressi
 }
 
 /** True for a `documents` row whose owner has sent a newer version that awaits review. */
-export const hasPendingReplacement = sql<boolean>`exists (
+export const HAS_PENDING_REPLACEMENT = sql<boolean>`exists (
   select from documents replacements
   where replacements.user_id = documents.user_id
     and replacements.type = documents.type

@@ -1,12 +1,14 @@
 import type { Selectable } from 'kysely';
 
-import type { Database, Transaction } from '../../database/create-database';
+import type { Database } from '../../database/create-database';
 import { NotFoundError } from '../../http/errors';
+import { lockRecordOwner, type DecisionContext } from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
-import { lockUser } from '../auth/staff-access';
+import type { ManagedUser } from '../auth/staff-access';
 import type { DocumentsTables } from './tables';
 
 export type ManagedDocument = Selectable<DocumentsTables['documents']> & { timeZone: string };
+export type LockedDocument = ManagedDocument & { worker: ManagedUser };
 
 /** Throws 404 unless the owner belongs to a branch of `staff`. */
 export function getManagedDocument(
@@ -26,11 +28,9 @@ export function getManagedDocument(
 
 /** Reads the version under its owner's lock, which also serializes new uploads. */
 export async function lockManagedDocument(
-  transaction: Transaction,
-  staff: AuthenticatedUser,
+  context: DecisionContext,
   documentId: string,
-): Promise<ManagedDocument> {
-  const { userId } = await getManagedDocument(transaction, staff, documentId);
-  await lockUser(transaction, userId);
-  return getManagedDocument(transaction, staff, documentId);
+): Promise<LockedDocument> {
+  const worker = await lockRecordOwner(context, 'documents', documentId);
+  return { ...(await getManagedDocument(context.transaction, context.staff, documentId)), worker };
 }

@@ -7,7 +7,7 @@ import type { Job } from '../../jobs/job';
 import { getLocalDate } from '../../time-zones';
 import { notifyUser } from '../notifications/notify-user';
 import { buildExpiryNotification } from './document-notifications';
-import { hasPendingReplacement } from './document-versions';
+import { HAS_PENDING_REPLACEMENT } from './document-versions';
 
 const BATCH_SIZE = 200;
 
@@ -17,7 +17,7 @@ async function notifyDueBatch(transaction: Transaction, currentTime: Date): Prom
     .selectFrom('documents')
     .innerJoin('branches', 'branches.id', 'documents.branchId')
     .select(['documents.id', 'userId', 'type', 'label', 'expiresAt'])
-    .select([localDate.as('today'), hasPendingReplacement.as('isReplaced')])
+    .select([localDate.as('today'), HAS_PENDING_REPLACEMENT.as('isReplaced')])
     // No local date is later than tomorrow in UTC; this bound lets the index limit the scan.
     .where('nextReminderDate', '<=', addCalendarDays(getLocalDate(currentTime, 'UTC'), 1))
     .where('nextReminderDate', '<=', localDate)

@@ -2,10 +2,11 @@ import type { Page, StaffDocument, StaffDocumentSummary } from '@relais/contract
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../../database/create-database';
-import { fetchPage, mapPage } from '../../database/fetch-page';
+import { fetchPage } from '../../database/fetch-page';
 import type { Tables } from '../../database/tables';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 function selectPendingDocuments(
   database: Database,
@@ -17,7 +18,7 @@ function selectPendingDocuments(
     .where('status', '=', 'pending');
 }
 
-export function summarizeReviewQueue(
+function summarizeReviewQueue(
   database: Database,
   staff: AuthenticatedUser,
 ): Promise<{ pendingCount: number; oldestUploadedAt: string | null }> {
@@ -55,9 +56,8 @@ export async function listStaffDocuments(
 ): Promise<Page<StaffDocumentSummary> & { pendingCount: number }> {
   const documents = database
     .selectFrom('documents')
-    .innerJoin('users', 'users.id', 'documents.userId')
     .select(['documents.id', 'type', 'label', 'status', 'uploadedAt', 'reviewedAt'])
-    .select(['userId', 'firstName', 'lastName'])
+    .select(selectPersonSummary('documents.userId').as('user'))
     .where('documents.branchId', 'in', staff.staffBranchIds);
   const page =
     status === 'pending'
@@ -72,11 +72,5 @@ export async function listStaffDocuments(
           direction: 'desc',
         });
   const { pendingCount } = await summarizeReviewQueue(database, staff);
-  return {
-    pendingCount,
-    ...mapPage(page, ({ userId, firstName, lastName, ...document }) => ({
-      ...document,
-      user: { id: userId, firstName, lastName },
-    })),
-  };
+  return { ...page, pendingCount };
 }

@@ -11,8 +11,8 @@ import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
 import type { Tables } from '../../database/tables';
 import type { Services } from '../../services';
-import { selectWorkerSummary } from '../assignments/worker-records';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 function selectEvaluations(
   database: Database,
@@ -62,7 +62,7 @@ export function listStaffEvaluations(
 ): Promise<Page<StaffEvaluation>> {
   const query = selectEvaluations(database, staff, clientKey)
     .selectAll('evaluations')
-    .select(['jobTitle', selectWorkerSummary('evaluations')]);
+    .select(['jobTitle', selectPersonSummary('evaluations.userId').as('user')]);
   return fetchPage(query, {
     cursor,
     sortKeys: [sql`(-safety)`, 'evaluations.createdAt', 'evaluations.id'],

@@ -1,12 +1,10 @@
-import { getDocumentProxy } from 'unpdf';
-
 import { UnprocessableError } from '../../http/errors';
+import { openPdf } from './open-pdf';
 
 /** Opens the PDF as a viewer would: an owner password alone does not prevent that. */
 export async function assertReadablePdf(content: Buffer): Promise<void> {
   try {
-    // PDF.js detaches the array that it receives, so it gets a copy.
-    const pdf = await getDocumentProxy(new Uint8Array(content), { verbosity: 0 });
+    const pdf = await openPdf(content);
     await pdf.getPage(1).finally(() => pdf.loadingTask.destroy());
   } catch (error) {
     const { name, message } = error as Error;

@@ -4,7 +4,7 @@ import type { Database } from '../../database/create-database';
 import { HttpError } from '../../http/errors';
 import { STORED_FILE_COLUMNS } from './store-file';
 
-export type UploadedFile = StoredFile & { storageKey: string };
+type UploadedFile = StoredFile & { storageKey: string };
 
 /**
  * Returns the files in the order of `fileIds`. Throws 404 `file_not_found` unless `uploaderId`

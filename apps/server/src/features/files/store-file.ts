@@ -19,7 +19,7 @@ export interface FileContent {
   content: Buffer;
 }
 
-export interface NewFile extends FileContent {
+interface NewFile extends FileContent {
   id: string;
   uploaderId: string;
   purpose: FilePurpose;

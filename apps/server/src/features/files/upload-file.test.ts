@@ -10,6 +10,7 @@ import {
   createDocx,
   createJpeg,
   createPdf,
+  createStaff,
   downloadFile,
   testServer,
   uploadFile,
@@ -82,6 +83,13 @@ describe('PDF', () => {
       status: 413,
       code: 'file_too_large',
     });
+  });
+
+  it('accepts more than 10 MiB for a pay import', async () => {
+    const sizeBytes = MAX_FILE_SIZE_BYTES + 1;
+    const upload = { purpose: 'pay_document_import', content: await createPdf({ sizeBytes }) };
+
+    expect(await uploadFile(await createStaff(), upload)).toMatchObject({ sizeBytes });
   });
 
   it('rejects a user password', async () => {

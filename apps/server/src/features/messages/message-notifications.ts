@@ -12,7 +12,7 @@ export const STAFF_MESSAGE_NOTIFICATION: NotificationContent = {
   },
 };
 
-export function createWorkerMessageNotification(
+export function buildWorkerMessageNotification(
   person: PersonSummary,
 ): Required<NotificationContent> {
   return {

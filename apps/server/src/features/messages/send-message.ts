@@ -11,7 +11,7 @@ import { notifyBranch, notifyUser } from '../notifications/notify-user';
 import { assertNotPurged } from '../people/assert-not-purged';
 import { selectMessages } from './list-messages';
 import {
-  createWorkerMessageNotification,
+  buildWorkerMessageNotification,
   STAFF_MESSAGE_NOTIFICATION,
 } from './message-notifications';
 
@@ -51,7 +51,7 @@ async function updateThread(
     await notifyBranch(
       transaction,
       person.branchId,
-      createWorkerMessageNotification(person),
+      buildWorkerMessageNotification(person),
       sentAt,
     );
   }

@@ -1,5 +1,4 @@
 import {
-  addPeriodMonths,
   calculatePayCents,
   groupPayLines,
   isCountedTimeEntry,
@@ -8,6 +7,7 @@ import {
 } from '@relais/contracts';
 
 import type { Database } from '../../database/create-database';
+import { matchPeriodWorkDates } from '../time-entries/match-period-work-dates';
 
 export async function getMonthlySummary(
   database: Database,
@@ -26,8 +26,7 @@ export async function getMonthlySummary(
       'status',
     ])
     .where('assignments.userId', '=', userId)
-    .where('workDate', '>=', `${period}-01`)
-    .where('workDate', '<', `${addPeriodMonths(period, 1)}-01`)
+    .where(matchPeriodWorkDates(period))
     .orderBy('startsAt')
     .execute();
   const timeEntries = rows.filter(isCountedTimeEntry);

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns';
 import { claimRequestId } from '../../database/idempotency';
 import { ConflictError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/job';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { UNREFERENCED_RETENTION_DAYS } from '../files/delete-files';
 import { getUploadedFiles } from '../files/file-references';
 import { lockProcessedPayImport } from './import-rows';

@@ -1,12 +1,9 @@
-import { formatDate } from '@relais/contracts';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Transaction } from '../../database/create-database';
-import type { Job } from '../../jobs/job';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { deleteFiles } from '../files/delete-files';
-import { notifyUser, type NotificationContent } from '../notifications/notify-user';
-import { lockOwnPayImport, selectPayImport } from './import-rows';
+import { lockOwnPayImport } from './import-rows';
 
 /** Deletes items with their files, and returns their count. */
 async function deleteMatchingItems(
@@ -50,7 +47,10 @@ export async function deleteSources(transaction: Transaction, importId: string):
 }
 
 /** Returns the count of unpublished items that the import held. */
-async function deleteLockedImport(transaction: Transaction, importId: string): Promise<number> {
+export async function deleteLockedImport(
+  transaction: Transaction,
+  importId: string,
+): Promise<number> {
   const itemCount = await deleteImportItems(transaction, importId);
   await deleteSources(transaction, importId);
   await transaction.deleteFrom('payImports').where('id', '=', importId).execute();
@@ -64,42 +64,3 @@ export async function deletePayImport(
   await lockOwnPayImport(transaction, staff.id, importId);
   await deleteLockedImport(transaction, importId);
 }
-
-function createExpiryNotification(period: string): NotificationContent {
-  return {
-    type: 'pay_import_expired',
-    category: 'pay',
-    path: '/staff/pay',
-    texts: {
-      fr: {
-        title: 'Import de paie expiré',
-        body: `Les pages non publiées (${formatDate('fr', period, 'monthYear')}) ont été supprimées. Importez-les à nouveau si besoin.`,
-      },
-      en: {
-        title: 'Pay import expired',
-        body: `The unpublished pages (${formatDate('en', period, 'monthYear')}) were deleted. Import them again if needed.`,
-      },
-    },
-  };
-}
-
-export const deleteExpiredPayImportsJob: Job = {
-  name: 'delete_expired_pay_imports',
-  schedule: '0 2 * * *',
-  async runJob({ database, clock }) {
-    const currentTime = clock.getCurrentTime();
-    const expiredImports = await database
-      .selectFrom('payImports')
-      .select(['id', 'staffId', 'period'])
-      .where('expiresAt', '<=', currentTime.toISOString())
-      .execute();
-    for (const { id, staffId, period } of expiredImports) {
-      await database.transaction().execute(async (transaction) => {
-        await selectPayImport(transaction, id).forUpdate().execute();
-        const itemCount = await deleteLockedImport(transaction, id);
-        if (itemCount > 0)
-          await notifyUser(transaction, staffId, createExpiryNotification(period), currentTime);
-      });
-    }
-  },
-};

@@ -1,9 +1,10 @@
-import { addPeriodMonths, type PayImport, type PayImportSummary } from '@relais/contracts';
+import type { PayImport, PayImportSummary } from '@relais/contracts';
 
 import type { Database } from '../../database/create-database';
 import { NotFoundError } from '../../http/errors';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { matchPeriodWorkDates } from '../time-entries/match-period-work-dates';
 import { selectPayImport } from './import-rows';
 import { listImportItems } from './list-import-items';
 import type { PayImportRow } from './tables';
@@ -17,8 +18,7 @@ function listWorkersWithoutPayslip(
     .selectFrom('timeEntries')
     .select('userId')
     .where('branchId', 'in', staff.staffBranchIds)
-    .where('workDate', '>=', `${period}-01`)
-    .where('workDate', '<', `${addPeriodMonths(period, 1)}-01`)
+    .where(matchPeriodWorkDates(period))
     .where('status', '!=', 'rejected')
     .except(
       database

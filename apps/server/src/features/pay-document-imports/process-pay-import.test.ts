@@ -14,12 +14,12 @@ import {
   getNotificationTypes,
   importPayDocuments,
   listTableRows,
+  requestAndPurge,
   runQueuedJobs,
   testServer,
   uploadPayImportFiles,
 } from '../../../test/fixtures';
-import { purgeUser } from '../personal-data/purge-user';
-import { deleteExpiredPayImportsJob } from './delete-pay-import';
+import { deleteExpiredPayImportsJob } from './delete-expired-pay-imports';
 
 let staff;
 beforeEach(async () => {
@@ -147,15 +147,21 @@ it('leaves no stored bytes after the import is deleted', async () => {
   expect(entries.filter((entry) => entry.isFile())).toEqual([]);
 });
 
-it('deletes an abandoned import and tells its creator', async () => {
+it('deletes the files of an expired import', async () => {
   const { expiresAt } = await importPages(['Mat. 0412']);
 
-  await deleteExpiredPayImportsJob.runJob({
-    ...testServer,
-    clock: { getCurrentTime: () => new Date(expiresAt) },
-  });
+  testServer.clock.setCurrentTime(expiresAt);
+  await deleteExpiredPayImportsJob.runJob(testServer);
 
   expect(await listTableRows('files')).toEqual([]);
+});
+
+it('notifies the creator of an expired import', async () => {
+  const { expiresAt } = await importPages(['Mat. 0412']);
+
+  testServer.clock.setCurrentTime(expiresAt);
+  await deleteExpiredPayImportsJob.runJob(testServer);
+
   expect(await getNotificationTypes(staff)).toEqual(['pay_import_expired']);
 });
 
@@ -168,11 +174,7 @@ it("deletes a purged worker's pages and files, also the unmatched ones", async (
     'DIALLO Malik',
   ]);
 
-  await testServer.database
-    .transaction()
-    .execute((transaction) =>
-      purgeUser(transaction, worker.id, null, testServer.clock.getCurrentTime()),
-    );
+  await requestAndPurge(staff, worker);
 
   expect(await listTableRows('payImportItems')).toMatchObject([{ id: items[2].id }]);
   expect(await listTableRows('files')).toMatchObject([{ id: items[2].fileId }]);

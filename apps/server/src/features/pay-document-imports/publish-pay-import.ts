@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
-import { runDecision, type DecisionContext } from '../assignments/worker-records';
+import { runDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { lockUser } from '../auth/staff-access';
 import { insertPayDocument } from '../pay-documents/publish-pay-document';
@@ -23,11 +23,12 @@ async function lockImportItems(
 
 /** Skips an item that another request published, changed or made a duplicate since it was listed. */
 async function publishItem(
-  { transaction, staff, currentTime }: DecisionContext,
+  context: DecisionContext,
   importId: string,
   { id, userId, fileId, netPayCents }: ReviewedItem,
 ): Promise<void> {
   if (!userId || !fileId) return;
+  const { transaction, staff } = context;
   const payImport = await lockProcessedPayImport(transaction, staff.id, importId);
   await lockUser(transaction, userId);
   const item = await transaction
@@ -48,12 +49,7 @@ async function publishItem(
     .set({ purpose: 'pay_document' })
     .where('id', '=', fileId)
     .execute();
-  await insertPayDocument(
-    transaction,
-    staff,
-    { id, userId, kind, period, fileId, ...optionalFields },
-    currentTime,
-  );
+  await insertPayDocument(context, { id, userId, kind, period, fileId, ...optionalFields });
   await transaction
     .updateTable('payImports')
     .set({ publishedCount: sql`published_count + 1` })

@@ -7,7 +7,7 @@ import type {
 import type { Transaction } from '../../database/create-database';
 import { NotFoundError, UnprocessableError } from '../../http/errors';
 import type { Services } from '../../services';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { getManagedTempWorker } from '../pay-documents/publish-pay-document';
 import { attachToPreviousItem } from './attach-import-item';
 import { findItemAssignmentId, lockProcessedPayImport } from './import-rows';

@@ -2,9 +2,10 @@ import { apiRoutes } from '@relais/contracts';
 
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
-import { runDecision } from '../assignments/worker-records';
+import { runDecision } from '../audit/staff-decisions';
 import { addPayImportFiles, createPayImport } from './create-pay-import';
-import { deleteExpiredPayImportsJob, deletePayImport } from './delete-pay-import';
+import { deleteExpiredPayImportsJob } from './delete-expired-pay-imports';
+import { deletePayImport } from './delete-pay-import';
 import { getPayImport, listUnfinishedPayImports } from './get-pay-import';
 import { processPayImportJob } from './process-pay-import';
 import { publishPayImport } from './publish-pay-import';

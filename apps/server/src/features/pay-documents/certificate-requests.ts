@@ -1,5 +1,4 @@
 import type { CertificateRequest, Page } from '@relais/contracts';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/create-database';
 import { fetchPage } from '../../database/fetch-page';
@@ -11,8 +10,9 @@ import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getUser } from '../auth/get-user';
 import { lockUser } from '../auth/staff-access';
 import { notifyBranch } from '../notifications/notify-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 import { CERTIFIED_ASSIGNMENT_COLUMNS } from './list-pay-documents';
-import { createCertificateRequestNotification } from './pay-document-notifications';
+import { buildCertificateRequestNotification } from './pay-document-notifications';
 
 async function hasCertificate(database: Database, assignmentId: string): Promise<boolean> {
   const certificate = await database
@@ -60,7 +60,7 @@ export function requestCertificate(
     await notifyBranch(
       transaction,
       branchId,
-      createCertificateRequestNotification(await getUser(transaction, user.id)),
+      buildCertificateRequestNotification(await getUser(transaction, user.id)),
       requestedAt,
     );
     await publishUserChange(transaction, user.id, ['pay_documents']);
@@ -75,17 +75,10 @@ export function listCertificateRequests(
   const query = database
     .selectFrom('certificateRequests')
     .innerJoin('assignments', 'assignments.id', 'certificateRequests.assignmentId')
-    .select((builder) => [
+    .select([
       ...CERTIFIED_ASSIGNMENT_COLUMNS,
       'requestedAt',
-      jsonObjectFrom(
-        builder
-          .selectFrom('users')
-          .select(['users.id', 'firstName', 'lastName'])
-          .whereRef('users.id', '=', 'assignments.userId'),
-      )
-        .$notNull()
-        .as('person'),
+      selectPersonSummary('assignments.userId').as('user'),
     ])
     .where('certificateRequests.branchId', 'in', staff.staffBranchIds);
   return fetchPage(query, { cursor, sortKeys: ['requestedAt', 'assignmentId'], direction: 'asc' });

@@ -9,6 +9,7 @@ import { NotFoundError } from '../../http/errors';
 import type { Services } from '../../services';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { STORED_FILE_COLUMNS } from '../files/store-file';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 export const CERTIFIED_ASSIGNMENT_COLUMNS = [
   'assignments.id',
@@ -34,14 +35,7 @@ export function selectPayDocuments(database: Database): PayDocumentsQuery {
     )
       .$notNull()
       .as('file'),
-    jsonObjectFrom(
-      builder
-        .selectFrom('users')
-        .select(['users.id', 'firstName', 'lastName'])
-        .whereRef('users.id', '=', 'userId'),
-    )
-      .$notNull()
-      .as('person'),
+    selectPersonSummary('payDocuments.userId').as('user'),
     jsonObjectFrom(
       builder
         .selectFrom('assignments')

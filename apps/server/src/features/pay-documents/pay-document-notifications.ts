@@ -15,7 +15,7 @@ const PUBLISHED_TITLES = {
   certificate: { fr: 'Votre attestation est disponible', en: 'Your certificate is available' },
 };
 
-export function createPublishedNotification({
+export function buildPublishedNotification({
   id,
   kind,
   period,
@@ -34,7 +34,7 @@ export function createPublishedNotification({
   };
 }
 
-export function createRevokedNotification({
+export function buildRevokedNotification({
   kind,
   period,
 }: PayDocumentSummary): NotificationContent {
@@ -55,7 +55,7 @@ export function createRevokedNotification({
   };
 }
 
-export function createCertificateRequestNotification(
+export function buildCertificateRequestNotification(
   person: PersonSummary,
 ): Required<NotificationContent> {
   return {

@@ -8,6 +8,7 @@ import {
   createTempWorker,
   createTimeEntry,
   downloadFile,
+  getAuditActions,
   getNotificationTypes,
   publishPayDocument,
   readZipResponse,
@@ -82,6 +83,21 @@ describe('revocation', () => {
     const { file } = await createRevokedPayslip();
 
     await expect(downloadFile(worker, file.id)).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('lists the file in the revokedFileIds of Home', async () => {
+    const { file } = await createRevokedPayslip();
+
+    expect((await worker.client.getHome()).revokedFileIds).toEqual([file.id]);
+  });
+
+  it('is audited', async () => {
+    await createRevokedPayslip();
+
+    expect(await getAuditActions(staff)).toEqual([
+      'pay_document.published',
+      'pay_document.revoked',
+    ]);
   });
 
   it('answers a second revocation with 409', async () => {

@@ -1,5 +1,7 @@
-import { addPeriodMonths, type PayrollExportKind } from '@relais/contracts';
+import type { PayrollExportKind } from '@relais/contracts';
 import { sql, type RawBuilder } from 'kysely';
+
+import { matchPeriodWorkDates } from '../time-entries/match-period-work-dates';
 
 export type AdvanceExportKind = Exclude<PayrollExportKind, 'approved_hours'>;
 
@@ -16,8 +18,7 @@ export function selectAdvanceDate(
 }
 
 export function matchPeriodEntries({ branchIds, period }: ExportScope): RawBuilder<boolean> {
-  return sql`time_entries.branch_id = any(${branchIds})
-    and work_date >= ${`${period}-01`} and work_date < ${`${addPeriodMonths(period, 1)}-01`}`;
+  return sql`time_entries.branch_id = any(${branchIds}) and ${matchPeriodWorkDates(period)}`;
 }
 
 /** An unpaid advance stays due in later periods; a paid one is deducted in the month of payment. */

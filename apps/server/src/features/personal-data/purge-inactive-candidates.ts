@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Job } from '../../jobs/job';
 import { enqueueMail } from '../../mail/enqueue-mail';
-import { INACTIVITY_MAIL } from './deletion-messages';
+import { INACTIVITY_MAIL } from './deletion-notifications';
 import { processMatchingUsers } from './process-matching-users';
 import { purgeUser } from './purge-user';
 

@@ -11,10 +11,10 @@ import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { assertPassword } from '../auth/passwords';
 import { notifyBranch } from '../notifications/notify-user';
 import {
-  createDeletionMail,
-  createDeletionNotification,
+  buildDeletionMail,
+  buildDeletionNotification,
   DELETION_NOTIFICATION_TYPE,
-} from './deletion-messages';
+} from './deletion-notifications';
 import { getPurgeDate } from './get-purge-date';
 
 async function withdrawOpenApplications(
@@ -76,14 +76,14 @@ export async function requestDeletion(
     await notifyBranch(
       transaction,
       user.branchId,
-      createDeletionNotification(userId, formatFullName(user)),
+      buildDeletionNotification(userId, formatFullName(user)),
       currentTime,
     );
     await enqueueMail(
       transaction,
       services.config,
       userId,
-      createDeletionMail(getPurgeDate(currentTime, timeZone)),
+      buildDeletionMail(getPurgeDate(currentTime, timeZone)),
     );
     await recordRequestChange(transaction, userId, 'deletion.requested', currentTime);
   });

@@ -1,15 +1,4 @@
 import type { Feature } from '../../feature';
-import type { Job } from '../../jobs/job';
-
-const deleteExpiredCountersJob: Job = {
-  name: 'delete_expired_rate_limit_counters',
-  schedule: '15 2 * * *',
-  async runJob({ database, clock }) {
-    await database
-      .deleteFrom('rateLimitCounters')
-      .where('expiresAt', '<', clock.getCurrentTime().toISOString())
-      .execute();
-  },
-};
+import { deleteExpiredCountersJob } from './delete-expired-counters';
 
 export const rateLimitsFeature: Feature = { routeHandlers: [], jobs: [deleteExpiredCountersJob] };

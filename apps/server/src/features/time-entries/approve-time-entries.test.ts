@@ -36,10 +36,15 @@ it('approves the entries of several workers', async () => {
   expect(items).toHaveLength(2);
 });
 
-it('audits each entry of a bulk approval and notifies the worker once', async () => {
+it('audits each entry of a bulk approval', async () => {
   await approveEntries(await submitEntry(), await submitEntry({ workDate: '2027-01-07' }));
 
   expect(await getAuditActions(staff)).toEqual(['time_entry.approved', 'time_entry.approved']);
+});
+
+it('notifies the worker once of a bulk approval', async () => {
+  await approveEntries(await submitEntry(), await submitEntry({ workDate: '2027-01-07' }));
+
   expect(await getNotificationTypes(worker)).toEqual(['time_entry_approved']);
 });
 

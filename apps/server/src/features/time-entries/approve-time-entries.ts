@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { NotFoundError } from '../../http/errors';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { getManagedUser, lockUser } from '../auth/staff-access';
 import { recordTimeEntryDecision } from './record-time-entry-decision';
 import type { TimeEntryRow } from './tables';

@@ -3,7 +3,7 @@ import type { CreateTimeEntryRequest, TimeEntry } from '@relais/contracts';
 import { claimRequestId } from '../../database/idempotency';
 import { getLocalDate } from '../../time-zones';
 import { lockManagedAssignment } from '../assignments/change-assignment';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { recordTimeEntryDecision } from './record-time-entry-decision';
 import { buildTimeEntryRow, resolveShift } from './time-entry-checks';
 import { assertShiftAllowed, getTimeEntry } from './time-entry-rows';

@@ -12,8 +12,8 @@ import { sql } from 'kysely';
 import { fetchPage, mapPage } from '../../database/fetch-page';
 import type { Services } from '../../services';
 import type { AssignmentRow } from '../assignments/tables';
-import { selectWorkerSummary } from '../assignments/worker-records';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 import type { TimeEntryRow } from './tables';
 import { filterWorkerWeek, listWeekEntries } from './time-entry-rows';
 
@@ -34,7 +34,7 @@ export async function listPendingTimesheets(
   const page = await fetchPage(
     database
       .selectFrom('timeEntries')
-      .select(['userId', 'weekStart', selectWorkerSummary('timeEntries')])
+      .select(['userId', 'weekStart', selectPersonSummary('timeEntries.userId').as('user')])
       .where('branchId', 'in', staff.staffBranchIds)
       .where('status', '=', 'submitted')
       .groupBy(['weekStart', 'userId']),

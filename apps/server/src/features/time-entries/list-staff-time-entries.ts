@@ -2,8 +2,8 @@ import type { Page, StaffTimeEntriesQuery, StaffTimeEntry } from '@relais/contra
 
 import { fetchPage } from '../../database/fetch-page';
 import type { Services } from '../../services';
-import { selectWorkerSummary } from '../assignments/worker-records';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
+import { selectPersonSummary } from '../people/select-person-summary';
 
 export function listStaffTimeEntries(
   { database }: Services,
@@ -14,7 +14,7 @@ export function listStaffTimeEntries(
     .selectFrom('timeEntries')
     .innerJoin('assignments', 'assignments.id', 'timeEntries.assignmentId')
     .selectAll('timeEntries')
-    .select(['clientName', selectWorkerSummary('timeEntries')])
+    .select(['clientName', selectPersonSummary('timeEntries.userId').as('user')])
     .where('timeEntries.branchId', 'in', staff.staffBranchIds);
   if (status) query = query.where('status', '=', status);
   if (userId) query = query.where('timeEntries.userId', '=', userId);

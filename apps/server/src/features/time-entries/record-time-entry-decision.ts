@@ -1,6 +1,6 @@
 import { formatDate, type Locale, type Localized } from '@relais/contracts';
 
-import { recordDecision, type DecisionContext } from '../assignments/worker-records';
+import { recordDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { ManagedUser } from '../auth/staff-access';
 import type { NotificationContent } from '../notifications/notify-user';
 import type { TimeEntryRow } from './tables';
@@ -14,7 +14,7 @@ const NOTIFICATION_TITLES = {
 
 type TimeEntryDecision = keyof typeof NOTIFICATION_TITLES;
 
-export function createTimeEntryNotification(
+export function buildTimeEntryNotification(
   timeEntries: Pick<TimeEntryRow, 'workDate'>[],
   decision: TimeEntryDecision,
 ): NotificationContent {
@@ -46,6 +46,6 @@ export function recordTimeEntryDecision(
     action: `time_entry.${decision}`,
     resourceIds: timeEntries.map(({ id }) => id),
     topics: ['time_entries'],
-    notification: createTimeEntryNotification(timeEntries, decision),
+    notification: buildTimeEntryNotification(timeEntries, decision),
   });
 }

@@ -6,7 +6,7 @@ import {
 
 import { getLocalDate } from '../../time-zones';
 import { lockOwnAssignment } from '../assignments/get-assignment';
-import { lockRecordOwner, type DecisionContext } from '../assignments/worker-records';
+import { lockRecordOwner, type DecisionContext } from '../audit/staff-decisions';
 import type { ManagedUser } from '../auth/staff-access';
 import { assertNotPurged } from '../people/assert-not-purged';
 import { recordTimeEntryDecision } from './record-time-entry-decision';

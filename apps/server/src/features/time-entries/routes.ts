@@ -2,7 +2,7 @@ import { apiRoutes } from '@relais/contracts';
 
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
-import { runDecision } from '../assignments/worker-records';
+import { runDecision } from '../audit/staff-decisions';
 import { approveTimeEntries } from './approve-time-entries';
 import { createStaffTimeEntry } from './create-staff-time-entry';
 import { getStaffTimesheet, getTimesheet } from './get-timesheet';

@@ -19,7 +19,7 @@ export type ResolvedShift = Shift &
 
 export type ShiftViolationCode = Exclude<TimeEntriesErrorCode, 'time_entry_already_decided'>;
 
-export interface ShiftContext {
+interface ShiftContext {
   assignment: Pick<AssignmentRow, 'startDate' | 'endDate' | 'cancelledAt'>;
   /** The worker's other entries, of any assignment, from the day before to the day after. */
   otherEntries: Pick<TimeEntryRow, 'startsAt' | 'endsAt' | 'status'>[];

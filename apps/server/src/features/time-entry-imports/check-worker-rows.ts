@@ -10,6 +10,7 @@ import {
 } from '@relais/contracts';
 import { sql } from 'kysely';
 
+import { groupItems } from '../../collections';
 import type { Database } from '../../database/create-database';
 import type { AssignmentRow } from '../assignments/tables';
 import type { TimeEntryRow } from '../time-entries/tables';
@@ -18,7 +19,6 @@ import {
   type ResolvedShift,
   type ShiftViolationCode,
 } from '../time-entries/time-entry-checks';
-import { groupItems } from './collections';
 import type { ParsedRow } from './parsing/parse-row';
 import type { RowRefusal } from './tables';
 

@@ -3,7 +3,7 @@ import type { CreateTimeEntryImportRequest } from '@relais/contracts';
 import { claimRequestId } from '../../database/idempotency';
 import { ConflictError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/job';
-import type { DecisionContext } from '../assignments/worker-records';
+import type { DecisionContext } from '../audit/staff-decisions';
 import { getUploadedFiles } from '../files/file-references';
 import { processTimeEntryImportJob } from './process-time-entry-import';
 

@@ -1,10 +1,10 @@
-import type { TimeEntryImport } from '@relais/contracts';
+import type { PersonSummary, TimeEntryImport } from '@relais/contracts';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { fetchPage, mapPage } from '../../database/fetch-page';
 import { NotFoundError } from '../../http/errors';
 import type { Services } from '../../services';
+import { selectPersonSummary } from '../people/select-person-summary';
 import { sumPreviewRows } from './preview-rows';
 
 const PAGE_SIZE = 500;
@@ -24,14 +24,7 @@ export async function getTimeEntryImport(
   const rowQuery = database
     .selectFrom('timeEntryImportRows')
     .selectAll()
-    .select((builder) =>
-      jsonObjectFrom(
-        builder
-          .selectFrom('users')
-          .select(['id', 'firstName', 'lastName'])
-          .whereRef('id', '=', 'userId'),
-      ).as('user'),
-    )
+    .select(selectPersonSummary<PersonSummary | null>('timeEntryImportRows.userId').as('user'))
     .where('importId', '=', id);
   const page = await fetchPage(rowQuery, {
     cursor,

@@ -1,8 +1,8 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
 
+import { splitIntoBatches } from '../../collections';
 import type { Database, Transaction } from '../../database/create-database';
 import type { CheckedRow } from './check-worker-rows';
-import { splitIntoBatches } from './collections';
 import type { ImportTotals, PreviewRow } from './tables';
 
 /** Inserts the rows, or replaces the outcome of those that exist. */

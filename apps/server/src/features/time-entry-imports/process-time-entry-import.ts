@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Updateable } from 'kysely';
 
+import { groupItems, splitIntoBatches } from '../../collections';
 import type { Job } from '../../jobs/job';
 import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
@@ -10,7 +11,6 @@ import { deleteFiles } from '../files/delete-files';
 import { readStoredContent } from '../files/store-file';
 import { loadPayrollWorkers } from '../people/load-payroll-workers';
 import { checkWorkerRows, type CheckedRow } from './check-worker-rows';
-import { groupItems, splitIntoBatches } from './collections';
 import { parseRow, type ParsedRow } from './parsing/parse-row';
 import { readHoursTable, type TableRow } from './parsing/read-hours-table';
 import { TableError } from './parsing/table-error';

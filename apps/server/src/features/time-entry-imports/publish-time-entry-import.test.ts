@@ -9,9 +9,9 @@ import {
   getNotificationTypes,
   importTimeEntries,
   listTableRows,
+  requestAndPurge,
   testServer,
 } from '../../../test/fixtures';
-import { purgeUser } from '../personal-data/purge-user';
 import { deleteExpiredTimeEntryImportsJob } from './delete-time-entry-import';
 
 const TWO_DAYS_CSV = createHoursCsv(
@@ -49,10 +49,15 @@ it("records approved hours at the assignment's rate", async () => {
   );
 });
 
-it('notifies and audits once a worker', async () => {
+it('sends one notification a worker', async () => {
   await publishImport(await importTwoDays());
 
   expect(await getNotificationTypes(worker)).toEqual(['time_entry_entered']);
+});
+
+it('records one audit event a worker', async () => {
+  await publishImport(await importTwoDays());
+
   expect(await getAuditActions(staff)).toEqual(['time_entry.imported']);
 });
 
@@ -125,11 +130,7 @@ it('deletes the rows of an abandoned import', async () => {
 it("deletes a purged worker's rows", async () => {
   await importTwoDays();
 
-  await testServer.database
-    .transaction()
-    .execute((transaction) =>
-      purgeUser(transaction, worker.id, null, testServer.clock.getCurrentTime()),
-    );
+  await requestAndPurge(staff, worker);
 
   expect(await listTableRows('timeEntryImportRows')).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { ConflictError, NotFoundError } from '../../http/errors';
 import { publishChange } from '../../live-events/publish-change';
 import type { Services } from '../../services';
 import { getLocalDate } from '../../time-zones';
-import { runDecision, type DecisionContext } from '../assignments/worker-records';
+import { runDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getManagedUser, lockUser, type ManagedUser } from '../auth/staff-access';
 import { assertImportProcessed } from '../pay-document-imports/import-rows';

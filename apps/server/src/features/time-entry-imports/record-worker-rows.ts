@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { recordDecision, type DecisionContext } from '../assignments/worker-records';
+import { splitIntoBatches } from '../../collections';
+import { recordDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { ManagedUser } from '../auth/staff-access';
-import { createTimeEntryNotification } from '../time-entries/record-time-entry-decision';
+import { buildTimeEntryNotification } from '../time-entries/record-time-entry-decision';
 import { buildTimeEntryRow } from '../time-entries/time-entry-checks';
 import type { CheckedRow } from './check-worker-rows';
-import { splitIntoBatches } from './collections';
 
 /** Writes one worker's rows, with one audit event and one notification for them all. */
 export async function recordWorkerRows(
@@ -44,9 +44,6 @@ export async function recordWorkerRows(
     resourceIds: [importId],
     details: { creationCount: creations.length, approvalCount: approvals.length },
     topics: ['time_entries'],
-    notification: createTimeEntryNotification(
-      shifts,
-      creations.length > 0 ? 'entered' : 'approved',
-    ),
+    notification: buildTimeEntryNotification(shifts, creations.length > 0 ? 'entered' : 'approved'),
   });
 }

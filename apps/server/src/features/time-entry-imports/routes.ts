@@ -2,7 +2,7 @@ import { apiRoutes } from '@relais/contracts';
 
 import type { Feature } from '../../feature';
 import { implementRoute } from '../../http/implement-route';
-import { runDecision } from '../assignments/worker-records';
+import { runDecision } from '../audit/staff-decisions';
 import { createTimeEntryTemplate } from './create-template';
 import { createTimeEntryImport } from './create-time-entry-import';
 import {

@@ -10,6 +10,7 @@ import { matchEffectiveDocuments } from '../documents/effective-documents';
 import { listExpiringDocuments } from '../documents/list-expiring-documents';
 import { buildUnreadNotificationCount } from '../notifications/count-unread-notifications';
 import { OFFER_TERMS_COLUMNS } from '../offers/offer-columns';
+import { matchPeriodWorkDates } from '../time-entries/match-period-work-dates';
 import { getStaffQueues } from './get-staff-queues';
 
 const MAX_ROW_COUNT = 5;
@@ -71,8 +72,7 @@ async function getPayrollProgress(
     .select('userId')
     .distinct()
     .where('branchId', 'in', branchIds)
-    .where('workDate', '>=', `${period}-01`)
-    .where('workDate', '<', `${getPeriod(today)}-01`)
+    .where(matchPeriodWorkDates(period))
     .where('status', '=', 'approved');
   const hasPayslip = sql`exists (
     select from pay_documents

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { CONTENT_TYPES, getPeriod } from '@relais/contracts';
-import { runDecision } from '@relais/server/features/assignments/worker-records';
+import { runDecision } from '@relais/server/features/audit/staff-decisions';
 import { storeFile } from '@relais/server/features/files/store-file';
 import { createPayImport } from '@relais/server/features/pay-document-imports/create-pay-import';
 import { processPayImportJob } from '@relais/server/features/pay-document-imports/process-pay-import';

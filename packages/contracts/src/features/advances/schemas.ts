@@ -13,10 +13,10 @@ import { timeEntryIdsSchema, timesheetSchema } from '../time-entries';
 
 export const MIN_ADVANCE_CENTS = 1000;
 
-export const ADVANCE_STATUSES = ['requested', 'approved', 'paid', 'refused', 'cancelled'] as const;
+const ADVANCE_STATUSES = ['requested', 'approved', 'paid', 'refused', 'cancelled'] as const;
 export type AdvanceStatus = (typeof ADVANCE_STATUSES)[number];
 
-export const ADVANCE_DISABLED_REASONS = [
+const ADVANCE_DISABLED_REASONS = [
   'feature_disabled',
   'open_request',
   'no_assignment',

@@ -74,10 +74,9 @@ export const staffApplicationQuerySchema = pageQuerySchema.shape({
 });
 export type StaffApplicationQuery = InferType<typeof staffApplicationQuerySchema>;
 
-export const staffApplicationSummarySchema = applicationSummarySchema.shape({
+const staffApplicationSummarySchema = applicationSummarySchema.shape({
   applicant: personSummarySchema,
 });
-export type StaffApplicationSummary = InferType<typeof staffApplicationSummarySchema>;
 
 export const staffApplicationPageSchema = createPageSchema(staffApplicationSummarySchema).shape({
   openCount: number().integer().required(),

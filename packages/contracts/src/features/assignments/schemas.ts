@@ -15,7 +15,7 @@ import { personSummarySchema } from '../auth';
 import { SECTORS } from '../offers/sectors';
 import { shiftSchema } from './shifts';
 
-export const ASSIGNMENT_STATUSES = ['planned', 'active', 'ended', 'cancelled'] as const;
+const ASSIGNMENT_STATUSES = ['planned', 'active', 'ended', 'cancelled'] as const;
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
 
 const hourlyRateRangeSchema = number()

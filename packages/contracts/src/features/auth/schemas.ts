@@ -75,7 +75,7 @@ export type SignUpRequest = InferType<typeof signUpSchema>;
 export const EMAIL_CODE_LENGTH = 6;
 
 /** A six-digit code; spaces copied with it are ignored. */
-export const oneTimeCodeSchema = string()
+const oneTimeCodeSchema = string()
   .transform((value: unknown) => (typeof value === 'string' ? value.replace(/\s/g, '') : value))
   .matches(/^\d{6}$/, 'invalid_code_format');
 
@@ -112,7 +112,7 @@ export type CorrectEmailRequest = InferType<typeof correctEmailSchema>;
 
 export const requestPasswordResetSchema = object({ email: emailSchema.required() });
 
-export const linkTokenSchema = createTextSchema(100);
+const linkTokenSchema = createTextSchema(100);
 
 /** Proves access to the mailbox with `linkToken`, or with `email` and `code`. */
 export const resetPasswordSchema = object({

@@ -18,7 +18,7 @@ export const BRANCH_TIME_ZONES = [
   'Indian/Mayotte',
 ] as const;
 
-export const openingPeriodSchema = object({
+const openingPeriodSchema = object({
   /** 1 is Monday, 7 is Sunday. */
   isoWeekday: integerSchema.min(1).max(7).required(),
   startTime: timeSchema.required(),

@@ -14,10 +14,9 @@ export const MAX_CV_ENTRY_COUNTS = {
 export const MAX_CV_DESCRIPTION_LENGTH = 500;
 
 export const DRIVING_LICENCES = ['B', 'BE', 'C', 'CE', 'D', 'A', 'AM'] as const;
-export type DrivingLicence = (typeof DRIVING_LICENCES)[number];
 
 export const LANGUAGE_LEVELS = ['basic', 'intermediate', 'fluent', 'native'] as const;
-export type LanguageLevel = (typeof LANGUAGE_LEVELS)[number];
+type LanguageLevel = (typeof LANGUAGE_LEVELS)[number];
 
 export const LANGUAGE_LEVEL_LABELS: Record<LanguageLevel, Localized<string>> = {
   basic: { fr: 'Notions', en: 'Basic' },

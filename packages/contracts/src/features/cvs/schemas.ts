@@ -3,7 +3,7 @@ import { array, boolean, object, string, type InferType } from 'yup';
 import { uuidSchema } from '../../validation/fields';
 import { storedFileSchema } from '../files';
 
-export const MAX_CV_PAGE_COUNT = 4;
+const MAX_CV_PAGE_COUNT = 4;
 export const PREVIOUS_CV_COUNT = 3;
 
 export const cvSchema = object({

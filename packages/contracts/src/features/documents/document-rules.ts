@@ -8,7 +8,7 @@ import type { DocumentRow, DocumentState, DocumentVersion } from './schemas';
 const DOCUMENT_ISSUES = ['expired', 'rejected', 'missing', 'expiring'] as const;
 export type DocumentIssue = (typeof DOCUMENT_ISSUES)[number];
 
-export interface DocumentsSummary {
+interface DocumentsSummary {
   /** Required types that are effective or under review. */
   providedCount: number;
   /** Required types with an effective version. */
@@ -18,7 +18,7 @@ export interface DocumentsSummary {
 }
 
 /** Days before expiry, in descending order. A residence permit is renewed months ahead. */
-export function getReminderOffsetsDays(type: DocumentType): [number, ...number[]] {
+function getReminderOffsetsDays(type: DocumentType): [number, ...number[]] {
   return type === 'identity' ? [120, 30, 7] : [30, 7];
 }
 

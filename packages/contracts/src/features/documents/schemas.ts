@@ -12,7 +12,7 @@ import { DOCUMENT_TYPES } from './document-types';
 
 export const MAX_DOCUMENT_PAGE_COUNT = 4;
 
-export const DOCUMENT_STATES = ['missing', 'pending', 'valid', 'rejected', 'expired'] as const;
+const DOCUMENT_STATES = ['missing', 'pending', 'valid', 'rejected', 'expired'] as const;
 export type DocumentState = (typeof DOCUMENT_STATES)[number];
 
 /** `superseded` is a version that a newer one replaced before its review. */

@@ -23,7 +23,7 @@ export const MAX_FILE_SIZE_BYTES = 10 * BYTES_PER_MEBIBYTE;
 export const MAX_STORED_IMAGE_SIZE_BYTES = 2_000_000;
 export const MAX_IMAGE_PIXEL_COUNT = 100_000_000;
 
-export interface FileRule {
+interface FileRule {
   contentTypes: readonly string[];
   maxSizeBytes: number;
   isStaffOnly: boolean;

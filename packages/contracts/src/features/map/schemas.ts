@@ -4,7 +4,7 @@ import { createEnumSchema } from '../../validation/fields';
 
 const positionSchema = object({ latitude: number().required(), longitude: number().required() });
 
-export const mapLocationSchema = positionSchema.shape({
+const mapLocationSchema = positionSchema.shape({
   kind: createEnumSchema(['commune', 'branch']).required(),
   /** The commune code or the branch id. */
   id: string().required(),

@@ -9,7 +9,7 @@ export const MAX_PAY_IMPORT_PAGE_COUNT = 2000;
 /** For one request; more files can be added to the import afterwards. */
 export const MAX_PAY_IMPORT_FILE_COUNT = 1000;
 
-export const PAY_IMPORT_ITEM_ERROR_CODES = [
+const PAY_IMPORT_ITEM_ERROR_CODES = [
   'no_payroll_number',
   'unknown_payroll_number',
   'multiple_payroll_numbers',
@@ -63,7 +63,7 @@ const payrollWorkerSchema = personSummarySchema.shape({
 });
 
 /** Consecutive pages of one source file that become one pay document. */
-export const payImportItemSchema = object({
+const payImportItemSchema = object({
   id: string().required(),
   status: createEnumSchema(['matched', 'unmatched', 'duplicate', 'discarded']).required(),
   errorCode: createEnumSchema(PAY_IMPORT_ITEM_ERROR_CODES),

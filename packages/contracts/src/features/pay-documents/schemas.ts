@@ -43,7 +43,7 @@ export const payDocumentSchema = object({
 export type PayDocument = InferType<typeof payDocumentSchema>;
 
 export const staffPayDocumentSchema = payDocumentSchema.shape({
-  person: personSummarySchema,
+  user: personSummarySchema,
   revokedAt: string().nullable().defined(),
 });
 export type StaffPayDocument = InferType<typeof staffPayDocumentSchema>;
@@ -62,7 +62,7 @@ export type PayOverview = InferType<typeof payOverviewSchema>;
 
 /** `id` is the assignment's. */
 export const certificateRequestSchema = certifiedAssignmentSchema.shape({
-  person: personSummarySchema,
+  user: personSummarySchema,
   requestedAt: string().required(),
 });
 export type CertificateRequest = InferType<typeof certificateRequestSchema>;

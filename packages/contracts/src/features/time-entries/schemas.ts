@@ -11,7 +11,7 @@ import {
 import { assignmentSchema, shiftSchema } from '../assignments';
 import { personSummarySchema } from '../auth';
 
-export const TIME_ENTRY_STATUSES = ['submitted', 'approved', 'rejected'] as const;
+const TIME_ENTRY_STATUSES = ['submitted', 'approved', 'rejected'] as const;
 export type TimeEntryStatus = (typeof TIME_ENTRY_STATUSES)[number];
 
 export const MAX_APPROVED_TIME_ENTRY_COUNT = 500;

@@ -22,7 +22,7 @@ export const createTimeEntryImportSchema = object({
 });
 export type CreateTimeEntryImportRequest = InferType<typeof createTimeEntryImportSchema>;
 
-export const timeEntryImportItemSchema = object({
+const timeEntryImportItemSchema = object({
   id: string().required(),
   /** The row number that a spreadsheet shows. */
   line: number().integer().required(),

@@ -32,7 +32,7 @@ export function StaffPayDocumentCard({
   const revokePayDocument = useApiMutation('revokePayDocument');
   // An id rather than a flag: a list can recycle this card for another item while the sheet is open.
   const [confirmingId, setConfirmingId] = useState<string | null>(null);
-  const { id, kind, period, person, file, netPayCents, revokedAt } = payDocument;
+  const { id, kind, period, user, file, netPayCents, revokedAt } = payDocument;
   const description = [
     t(`kinds.${kind}`),
     formatDate(period, 'monthYear'),
@@ -53,7 +53,7 @@ export function StaffPayDocumentCard({
                 tone={revokedAt ? 'neutral' : 'brand'}
               />
             }
-            title={formatFullName(person)}
+            title={formatFullName(user)}
             subtitle={description}
           />
         </Touchable>
@@ -67,7 +67,7 @@ export function StaffPayDocumentCard({
         isOpen={confirmingId === id}
         icon={FileX}
         title={t('staff.revokeTitle')}
-        message={t('staff.revokeMessage', { description, name: formatFullName(person) })}
+        message={t('staff.revokeMessage', { description, name: formatFullName(user) })}
         confirmLabel={t('staff.revoke')}
         onConfirm={() => revokePayDocument.mutateAsync({ params: { id } })}
         onClose={() => setConfirmingId(null)}

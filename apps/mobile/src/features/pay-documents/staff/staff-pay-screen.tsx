@@ -29,16 +29,16 @@ function CertificateRequests(): ReactElement | null {
   return (
     <Section title={t('staff.requests')}>
       <ListCard>
-        {requests.map(({ id, person, clientName, endDate }) => (
+        {requests.map(({ id, user, clientName, endDate }) => (
           <ListRow
             key={id}
-            leading={<Avatar person={person} size={40} />}
-            title={formatFullName(person)}
+            leading={<Avatar person={user} size={40} />}
+            title={formatFullName(user)}
             subtitle={t('endedAssignment', { clientName, date: formatDate(endDate, 'date') })}
             onPress={() =>
               router.push({
                 pathname: '/staff/pay/new',
-                params: { userId: person.id, assignmentId: id, period: getPeriod(endDate) },
+                params: { userId: user.id, assignmentId: id, period: getPeriod(endDate) },
               })
             }
           />

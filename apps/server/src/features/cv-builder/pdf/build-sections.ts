@@ -17,7 +17,7 @@ const ONGOING_END_DATE = '9999';
 /** A paragraph without text is not drawn. */
 export type Paragraph = [styleName: TextStyleName, text: string | undefined];
 
-export interface CvRow {
+interface CvRow {
   /** The left column: dates or a category. */
   label: string;
   paragraphs: Paragraph[];

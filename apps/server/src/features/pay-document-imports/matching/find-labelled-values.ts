@@ -13,7 +13,7 @@ export interface LabelledField {
   maxGapEm: number;
 }
 
-export interface LabelledValue {
+interface LabelledValue {
   text: string;
   /** Only its position, beside or under the label, links the value to the label. */
   isDetached: boolean;

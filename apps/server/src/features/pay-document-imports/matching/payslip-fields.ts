@@ -39,7 +39,7 @@ const NET_PAY_FIELD: LabelledField = {
   maxGapEm: Infinity,
 };
 
-export interface PayslipFields {
+interface PayslipFields {
   /** Distinct, as printed. */
   payrollNumbers: string[];
   /** The number may belong to another field, so its worker's name must confirm it. */

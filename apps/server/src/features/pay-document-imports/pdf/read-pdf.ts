@@ -1,13 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { getDocumentProxy } from 'unpdf';
-
+import { openPdf } from '../../files/open-pdf';
 import { buildTextLayout, type TextLayout } from './text-layout';
-
-function openPdf(content: Buffer): ReturnType<typeof getDocumentProxy> {
-  // PDF.js detaches the array that it receives, so it gets a copy.
-  return getDocumentProxy(new Uint8Array(content), { verbosity: 0 });
-}
 
 export async function countPdfPages(content: Buffer): Promise<number> {
   const { numPages, loadingTask } = await openPdf(content);

@@ -14,7 +14,7 @@ const MAX_CELL_LENGTH = 60;
 
 export type TableRow = Pick<PreviewRow, 'line' | 'cells'>;
 
-export interface HoursTable {
+interface HoursTable {
   headers: FieldTexts;
   rows: TableRow[];
 }

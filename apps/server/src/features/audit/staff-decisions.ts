@@ -1,5 +1,4 @@
-import type { PersonSummary, Topic } from '@relais/contracts';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import type { Topic } from '@relais/contracts';
 
 import type { Transaction } from '../../database/create-database';
 import { NotFoundError } from '../../http/errors';
@@ -10,7 +9,7 @@ import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getManagedUser, lockUser, type ManagedUser } from '../auth/staff-access';
 import { notifyUser, type NotificationContent } from '../notifications/notify-user';
 
-type WorkerTable = 'assignments' | 'timeEntries' | 'advances' | 'evaluations';
+type WorkerTable = 'assignments' | 'timeEntries' | 'advances' | 'documents' | 'payDocuments';
 
 export interface DecisionContext {
   transaction: Transaction;
@@ -22,14 +21,6 @@ interface Decision extends Pick<AuditEvent, 'action' | 'details'> {
   resourceIds: string[];
   topics: Topic[];
   notification: NotificationContent;
-}
-
-/** Selects the name of the row's worker as `user`. */
-export function selectWorkerSummary(table: WorkerTable): AliasedRawBuilder<PersonSummary, 'user'> {
-  return sql<PersonSummary>`(
-    select json_build_object('id', id, 'firstName', first_name, 'lastName', last_name)
-    from users where id = ${sql.ref(`${table}.userId`)}
-  )`.as('user');
 }
 
 export function runDecision<Result>(
@@ -46,7 +37,7 @@ export function runDecision<Result>(
 
 /**
  * Locks and returns the worker who owns a record, or throws 404 outside the staff member's branches.
- * Every change of assignments, hours and advances holds this lock, so read the record after it.
+ * Every change of these tables holds this lock, so read the record after it.
  */
 export async function lockRecordOwner(
   { transaction, staff }: DecisionContext,

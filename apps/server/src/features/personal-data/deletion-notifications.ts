@@ -11,7 +11,7 @@ import type { NotificationContent } from '../notifications/notify-user';
 
 export const DELETION_NOTIFICATION_TYPE = 'deletion_requested';
 
-export function createDeletionNotification(
+export function buildDeletionNotification(
   userId: string,
   fullName: string,
 ): Required<NotificationContent> {
@@ -30,7 +30,7 @@ export function createDeletionNotification(
   };
 }
 
-export function createDeletionMail(dueDate: string): Localized<MailContent> {
+export function buildDeletionMail(dueDate: string): Localized<MailContent> {
   return {
     fr: {
       subject: `Suppression de votre compte ${brand.name}`,

@@ -107,6 +107,13 @@ it('writes nothing and updates the preview when a row has become invalid', async
   expect(await listTableRows('timeEntries')).toHaveLength(1);
 });
 
+it('answers 409 when the payroll number has changed since the preview', async () => {
+  const preview = await importTwoDays();
+  await staff.client.updatePerson({ params: { id: worker.id }, body: { payrollNumber: '0421' } });
+
+  await expect(publishImport(preview)).rejects.toMatchObject({ code: 'import_preview_outdated' });
+});
+
 it('keeps neither the file nor its rows after the publication', async () => {
   await publishImport(await importTwoDays());
 

@@ -8,7 +8,9 @@ import { runDecision, type DecisionContext } from '../audit/staff-decisions';
 import type { AuthenticatedUser } from '../auth/authenticate-user';
 import { getManagedUser, lockUser, type ManagedUser } from '../auth/staff-access';
 import { assertImportProcessed } from '../pay-document-imports/import-rows';
+import { loadPayrollWorkers, type PayrollWorker } from '../people/load-payroll-workers';
 import { checkWorkerRows, type CheckedRow } from './check-worker-rows';
+import { findRowWorker } from './parsing/parse-row';
 import { savePreviewRows, sumPreviewRows } from './preview-rows';
 import { recordWorkerRows } from './record-worker-rows';
 
@@ -18,7 +20,7 @@ const UNKNOWN_WORKER_OUTCOME = {
 } as const;
 
 interface WorkerRows {
-  /** Undefined when the worker has left the staff member's branches. */
+  /** Undefined when the worker's branch or payroll number has changed since the preview. */
   worker: ManagedUser | undefined;
   rows: CheckedRow[];
 }
@@ -28,6 +30,7 @@ async function refreshWorkerRows(
   { transaction, staff, currentTime }: DecisionContext,
   importId: string,
   userId: string,
+  payrollWorkers: Map<string, PayrollWorker>,
 ): Promise<WorkerRows> {
   await lockUser(transaction, userId);
   const previewRows = await transaction
@@ -39,10 +42,10 @@ async function refreshWorkerRows(
     .orderBy('line')
     .$narrowType<{ userId: NotNull; shift: NotNull }>()
     .execute();
-  const worker = await getManagedUser(transaction, staff, userId).catch((error: unknown) => {
-    if (error instanceof NotFoundError) return undefined;
-    throw error;
-  });
+  const isMatchCurrent = previewRows.every(
+    (row) => findRowWorker(row, payrollWorkers)?.id === userId,
+  );
+  const worker = isMatchCurrent ? await getManagedUser(transaction, staff, userId) : undefined;
   const rows = worker
     ? await checkWorkerRows(
         transaction,
@@ -70,9 +73,10 @@ async function refreshPreview(context: DecisionContext, importId: string): Promi
     .orderBy('userId')
     .$narrowType<{ userId: NotNull }>()
     .execute();
+  const payrollWorkers = await loadPayrollWorkers(context.transaction, context.staff.id);
   const preview: WorkerRows[] = [];
   for (const { userId } of workers)
-    preview.push(await refreshWorkerRows(context, importId, userId));
+    preview.push(await refreshWorkerRows(context, importId, userId, payrollWorkers));
   return preview;
 }
 

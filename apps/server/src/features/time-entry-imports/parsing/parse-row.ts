@@ -11,13 +11,20 @@ export interface ParsedRow extends TableRow {
   shift: ResolvedShift;
 }
 
+export function findRowWorker(
+  { cells }: TableRow,
+  workers: Map<string, PayrollWorker>,
+): PayrollWorker | undefined {
+  return workers.get(normalizePayrollNumber(parsePayrollNumber(cells.payrollNumber)));
+}
+
 /** Returns the row's worker and shift, or a refused row that names its first invalid cell. */
 export function parseRow(
   row: TableRow,
   workers: Map<string, PayrollWorker>,
 ): ParsedRow | PreviewRow {
   const { cells } = row;
-  const worker = workers.get(normalizePayrollNumber(parsePayrollNumber(cells.payrollNumber)));
+  const worker = findRowWorker(row, workers);
   const refuseCell = (
     field: TimeEntryImportField,
     errorCode: RowRefusal['errorCode'],

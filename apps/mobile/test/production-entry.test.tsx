@@ -48,6 +48,11 @@ function setLaunchUrl(url) {
   jest.spyOn(jest.requireActual('expo-linking'), 'getLinkingURL').mockReturnValue(url);
 }
 
+function failNextKeychainRead() {
+  getItemAsync.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+}
+
 beforeAll(() => {
   process.env.EXPO_PUBLIC_API_URL = server.testServer.url;
   global.fetch = (url, init) => network.sendRequest(url, init);
@@ -83,7 +88,7 @@ describe('production entry', () => {
 
   it('replaces the splash screen with an error when the keychain fails', async () => {
     hideSplashScreen.mockClear();
-    getItemAsync.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+    failNextKeychainRead();
 
     render(<App />);
 
@@ -92,7 +97,7 @@ describe('production entry', () => {
   });
 
   it('starts on retry after the keychain has failed', async () => {
-    getItemAsync.mockRejectedValueOnce(new Error('Keychain is unavailable'));
+    failNextKeychainRead();
     render(<App />);
 
     await pressButton('Réessayer');

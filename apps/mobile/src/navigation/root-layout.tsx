@@ -1,5 +1,4 @@
 import { Stack } from 'expo-router';
-
 import type { ReactElement } from 'react';
 
 import { Column, ToastHost } from '../design-system';

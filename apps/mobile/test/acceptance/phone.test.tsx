@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { AccessibilityInfo, Modal, Pressable, Text, TextInput, View } from 'react-native';
 
 import { photographPages, sendPhotographedPages } from '../document-actions';
-
 import { createFakeDevice } from '../fakes/create-fake-device';
 import { openAsWorker } from '../open-as-user';
 import { renderApp } from '../render-app';

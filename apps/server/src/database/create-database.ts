@@ -16,6 +16,10 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Compiling a statement or starting parallel workers takes longer than these statements run. The
+// default random_page_cost models a spinning disk, and prefers table scans to cheaper index reads.
+const PLANNER_SETTINGS =
+  'set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1';
 
 const typeParsers = new TypeOverrides();
 typeParsers.setTypeParser(types.builtins.DATE, String);
@@ -40,11 +44,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool,
-      // Compiling a statement or starting parallel workers takes longer than these statements run.
       async onCreateConnection(connection) {
-        await connection.executeQuery(
-          CompiledQuery.raw('set jit = off; set max_parallel_workers_per_gather = 0'),
-        );
+        await connection.executeQuery(CompiledQuery.raw(PLANNER_SETTINGS));
       },
     }),
     plugins: [new CamelCasePlugin()],

@@ -31,9 +31,10 @@ export const offersMigration = sql`
   alter table offers set (toast_tuple_target = 512), alter search_vector set storage external;
   create index on offers (created_at, id, latitude, longitude, sector, contract_type)
     where status = 'open';
-  create index on offers (latitude, longitude, sector, contract_type) include (created_at, id)
+  create index on offers (latitude, longitude, sector, contract_type) include (created_at, id, commune_code)
     where status = 'open';
   create index on offers using gin (search_vector) with (fastupdate = off) where status = 'open';
+  create index on offers (commune_code, created_at, id) where status = 'open';
   create index on offers (branch_id, status, created_at, id);
 
   create table offer_words (

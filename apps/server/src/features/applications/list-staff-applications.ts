@@ -16,7 +16,8 @@ async function countOpenApplications(
     .selectFrom('applications')
     .select(({ fn }) => fn.countAll<number>().as('openCount'))
     .where('branchId', 'in', branchIds)
-    .where(({ and }) => and({ isOpen: true, offerId }))
+    .where('isOpen', '=', true)
+    .where(({ and }) => and({ offerId }))
     .executeTakeFirstOrThrow();
   return openCount;
 }
@@ -31,7 +32,8 @@ export async function listStaffApplications(
   const applicationsQuery = selectApplicationSummaries(database)
     .select(selectPersonSummary('applications.userId').as('applicant'))
     .where('branchId', 'in', staffBranchIds)
-    .where(({ and }) => and({ isOpen, offerId }));
+    .where('isOpen', '=', isOpen)
+    .where(({ and }) => and({ offerId }));
   const [page, openCount] = await Promise.all([
     fetchPage(applicationsQuery, {
       cursor,

@@ -57,6 +57,7 @@ export function AdvanceProgressCard({
               <Text
                 key={step}
                 variant="caption"
+                maxFontSizeMultiplier={1.4}
                 color={index < completedCount ? 'text' : 'textSecondary'}
                 isFlexible
               >

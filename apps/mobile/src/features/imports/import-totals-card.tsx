@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card, Column, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
@@ -23,6 +24,7 @@ export function ImportTotalsCard({
 }: ImportTotalsCardProps): ReactElement {
   const { formatNumber } = useFormats();
   const { hasSidebar } = useStaffLayout();
+  const { fontScale } = useWindowDimensions();
   const totalCount = shares.reduce((sum, { count }) => sum + count, 0);
   const visibleShares = shares.filter(({ count }) => count > 0);
   return (
@@ -35,7 +37,10 @@ export function ImportTotalsCard({
           </Text>
         </Column>
         <Column fill="border" style={{ width: 1, alignSelf: 'stretch' }} />
-        <Column gap={8} style={{ flexGrow: 1000, flexBasis: hasSidebar ? 320 : 120 }}>
+        <Column
+          gap={8}
+          style={{ flexGrow: 1000, flexShrink: 1, flexBasis: (hasSidebar ? 320 : 120) * fontScale }}
+        >
           <Row isWrapping style={{ columnGap: 24 }}>
             {visibleShares.map(({ count, label, color }) => (
               <Text key={color} variant="titleLarge" color={color}>

@@ -46,7 +46,7 @@ export function SectorGrid({ sectors = SECTORS, value, onChange }: SectorGridPro
               ]}
             >
               <SectorTile sector={sector} size="small" />
-              <Text variant="labelStrong" align="center">
+              <Text variant="labelStrong" align="center" maxFontSizeMultiplier={1.4}>
                 {t(sector)}
               </Text>
               {isSelected && (

@@ -20,6 +20,7 @@ import {
   createCandidate,
   createStaff,
   downloadFile,
+  readXlsxResponse,
   sendMessage,
   testServer,
   uploadFile,
@@ -94,6 +95,17 @@ it('serves a file that the other instance stored', async () => {
   const file = await uploadFile(firstSession);
 
   expect(await downloadFile(secondSession, file.id)).toHaveLength(file.sizeBytes);
+});
+
+it('includes the worker thread of the payroll exports', async () => {
+  const [{ client }] = await signInStaffOnInstances(await createStaff());
+
+  const response = await client.downloadPayrollExport({
+    params: { kind: 'approved_hours' },
+    query: { period: '2027-01' },
+  });
+
+  expect((await readXlsxResponse(response))[0]).toContain('Matricule');
 });
 
 it('relays a change made on the other instance', async () => {

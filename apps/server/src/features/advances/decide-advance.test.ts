@@ -119,7 +119,7 @@ it('rejects the payment of an advance that is not approved', async () => {
 });
 
 it('audits each decision', async () => {
-  const { worker, params } = await createRequest();
+  const { params } = await createRequest();
 
   await staff.client.approveAdvance({ params });
   await staff.client.markAdvancePaid({ params });

@@ -55,10 +55,18 @@ function countModals(node) {
   return childCounts.reduce((sum, count) => sum + count, node.type === 'Modal' ? 1 : 0);
 }
 
+/** React Native reports an error for a string outside a Text; the test renderer does not. */
+function hasStringInView({ type, children }) {
+  return (children ?? []).some((child) =>
+    typeof child === 'string' ? type === 'View' : hasStringInView(child),
+  );
+}
+
 /** Runs before each press and when the app closes, so every test checks the screens it visits. */
 export function recordScreenFaults() {
   const root = { type: 'Root', props: {}, children: [screen.toJSON() ?? []].flat() };
   findAccessibilityFaults(root).forEach((fault) => faults.add(fault));
+  if (hasStringInView(root)) faults.add('A View has a string child outside a Text');
   if (countModals(root) > 1) faults.add('Two Modals are open; iOS presents only the first');
 }
 

@@ -95,7 +95,7 @@ export function CameraControls({
         <Row gap={12} justify="center">
           {Array.from({ length: MAX_DOCUMENT_PAGE_COUNT }, (_value, pageIndex) => (
             <PageSlot key={pageIndex} capture={capture} pageIndex={pageIndex} />
-          ))}{' '}
+          ))}
         </Row>
       )}
       <Row gap={12}>

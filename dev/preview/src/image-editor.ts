@@ -13,7 +13,7 @@ export const imageEditor: ImageEditor = {
     return { width: naturalWidth, height: naturalHeight };
   },
 
-  async saveJpeg(uri, { crop, outputSize, rotationDegrees, quality }) {
+  async saveImage(uri, { crop, outputSize, rotationDegrees, format, quality }) {
     const canvasSize = rotateSize(outputSize, rotationDegrees);
     const canvas = new OffscreenCanvas(canvasSize.width, canvasSize.height);
     const context = canvas.getContext('2d');
@@ -24,7 +24,7 @@ export const imageEditor: ImageEditor = {
     context.rotate((rotationDegrees * Math.PI) / 180);
     context.scale(outputSize.width / crop.width, outputSize.height / crop.height);
     context.drawImage(await loadImage(uri), -crop.x - crop.width / 2, -crop.y - crop.height / 2);
-    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
     return { uri: URL.createObjectURL(blob), sizeBytes: blob.size };
   },
 };

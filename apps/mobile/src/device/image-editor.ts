@@ -27,13 +27,16 @@ export const imageEditor: ImageEditor = {
   getImageSize: (uri) =>
     readRenderedImage(ImageManipulator.manipulate(uri), ({ width, height }) => ({ width, height })),
 
-  async saveJpeg(sourceUri, { crop, outputSize, rotationDegrees, quality }) {
+  async saveImage(sourceUri, { crop, outputSize, rotationDegrees, format, quality }) {
     const context = ImageManipulator.manipulate(sourceUri)
       .crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height })
       .resize(outputSize)
       .rotate(rotationDegrees);
     const { uri } = await readRenderedImage(context, (image) =>
-      image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+      image.saveAsync({
+        format: format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG,
+        compress: quality,
+      }),
     );
     return { uri, sizeBytes: new File(uri).size };
   },

@@ -44,12 +44,13 @@ export interface ImageEdit {
   outputSize: Size;
   /** Clockwise. */
   rotationDegrees: number;
-  /** From 0 to 1. */
+  format: 'jpeg' | 'png';
+  /** From 0 to 1. PNG ignores it. */
   quality: number;
 }
 
 export interface ImageEditor {
   /** The upright size in pixels. Throws when the image cannot be decoded. */
   getImageSize(uri: string): Promise<Size>;
-  saveJpeg(uri: string, edit: ImageEdit): Promise<Pick<LocalFile, 'uri' | 'sizeBytes'>>;
+  saveImage(uri: string, edit: ImageEdit): Promise<Pick<LocalFile, 'uri' | 'sizeBytes'>>;
 }

@@ -28,7 +28,7 @@ export function createFakeCamera(fileStore) {
 export function createFakeImageEditor(fileStore) {
   return {
     getImageSize: (uri) => server.getImageSize(fileStore.contents.get(uri)),
-    async saveJpeg(uri, edit) {
+    async saveImage(uri, edit) {
       const content = await server.editImage(fileStore.contents.get(uri), edit);
       return fileStore.createLocalFile({ content });
     },

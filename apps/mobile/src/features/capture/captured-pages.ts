@@ -1,5 +1,6 @@
 import {
   ApiError,
+  CONTENT_TYPES,
   FILE_RULES,
   type ErrorCode,
   type ErrorValues,
@@ -42,7 +43,8 @@ async function convertToPage(
       `Image ${fileName} cannot be decoded: ${String(error)}`,
     );
   });
-  return { kind: 'image', uri, fileName, size, crop: FULL_CROP, rotationDegrees: 0 };
+  const isPng = contentType === CONTENT_TYPES.png;
+  return { kind: 'image', uri, fileName, size, isPng, crop: FULL_CROP, rotationDegrees: 0 };
 }
 
 /** Returns an empty array when the user cancels. */

@@ -16,7 +16,7 @@ function createImageEditor(...outputSizesBytes) {
   const edits = [];
   return {
     edits,
-    async saveJpeg(_uri, edit) {
+    async saveImage(_uri, edit) {
       edits.push(edit);
       return { uri: 'file:///output', sizeBytes: outputSizesBytes.shift() };
     },
@@ -32,6 +32,20 @@ it('encodes a HEIC photo as JPEG', async () => {
     contentType: 'image/jpeg',
     sizeBytes: 1000,
   });
+});
+
+it('keeps a PNG within 2 MB as PNG, which preserves its transparency', async () => {
+  const imageEditor = createImageEditor(2_000_000);
+
+  await compressImage(imageEditor, { ...PHOTO, isPng: true });
+
+  expect(imageEditor.edits).toMatchObject([{ format: 'png' }]);
+});
+
+it('encodes a PNG above 2 MB as JPEG', async () => {
+  const file = await compressImage(createImageEditor(2_000_001, 1000), { ...PHOTO, isPng: true });
+
+  expect(file).toMatchObject({ contentType: 'image/jpeg', sizeBytes: 1000 });
 });
 
 it('stops at the first step within 400 kB', async () => {

@@ -5,6 +5,7 @@ import type { LocalFile } from '../../services/file-services';
 import { convertCropToPixels, scaleSize, type Crop } from './crop-geometry';
 
 const TARGET_SIZE_BYTES = 400_000;
+const MAX_PNG_SIZE_BYTES = 2_000_000;
 
 interface CompressionStep {
   maxSidePixels: number;
@@ -27,30 +28,43 @@ export interface EditableImage {
   /** Relative to the image before its rotation. */
   crop: Crop;
   rotationDegrees: number;
+  isPng?: boolean;
 }
 
 function buildImageEdit(
   image: EditableImage,
+  format: ImageEdit['format'],
   { maxSidePixels, quality }: CompressionStep,
 ): ImageEdit {
   const crop = convertCropToPixels(image.crop, image.size);
   const scale = Math.min(1, maxSidePixels / Math.max(crop.width, crop.height));
   const { width, height } = scaleSize(crop, scale);
   const outputSize = { width: Math.round(width), height: Math.round(height) };
-  return { crop, outputSize, rotationDegrees: image.rotationDegrees, quality };
+  return { crop, outputSize, rotationDegrees: image.rotationDegrees, format, quality };
 }
 
-/** Encodes any source format as JPEG. Each step starts from the source, so losses do not add up. */
+/**
+ * Encodes any source format as JPEG, except a PNG that fits MAX_PNG_SIZE_BYTES. Each step starts
+ * from the source, so losses do not add up.
+ */
 export async function compressImage(
   imageEditor: ImageEditor,
   image: EditableImage,
 ): Promise<LocalFile> {
   const [firstStep, ...laterSteps] = COMPRESSION_STEPS;
-  let jpeg = await imageEditor.saveJpeg(image.uri, buildImageEdit(image, firstStep));
+  const baseName = image.fileName.replace(/\.\w+$/, '');
+
+  // Android's JPEG encoder turns transparent pixels black; the server flattens a PNG on white.
+  if (image.isPng) {
+    const png = await imageEditor.saveImage(image.uri, buildImageEdit(image, 'png', firstStep));
+    if (png.sizeBytes <= MAX_PNG_SIZE_BYTES)
+      return { ...png, fileName: `${baseName}.png`, contentType: CONTENT_TYPES.png };
+  }
+
+  let jpeg = await imageEditor.saveImage(image.uri, buildImageEdit(image, 'jpeg', firstStep));
   for (const step of laterSteps) {
     if (jpeg.sizeBytes <= TARGET_SIZE_BYTES) break;
-    jpeg = await imageEditor.saveJpeg(image.uri, buildImageEdit(image, step));
+    jpeg = await imageEditor.saveImage(image.uri, buildImageEdit(image, 'jpeg', step));
   }
-  const fileName = `${image.fileName.replace(/\.\w+$/, '')}.jpg`;
-  return { ...jpeg, fileName, contentType: CONTENT_TYPES.jpeg };
+  return { ...jpeg, fileName: `${baseName}.jpg`, contentType: CONTENT_TYPES.jpeg };
 }

@@ -5,8 +5,8 @@ import type { LocalFile } from '../../services/file-services';
 import { exportPages, pickPages, type ImportSource } from './captured-pages';
 
 /**
- * Returns a function that opens a picker and resolves with files ready to upload: images as
- * compressed JPEG, others unchanged, none if the user cancels. Call it from ImportSourceSheet's
+ * Returns a function that opens a picker and resolves with files ready to upload: images
+ * compressed, others unchanged, none if the user cancels. Call it from ImportSourceSheet's
  * `onSelect`, which shows its errors.
  */
 export function useFileImport(

@@ -64,6 +64,20 @@ describe('bulk pay documents', () => {
     expect(await screen.findByText('Lecture des matricules…')).toBeOnTheScreen();
   });
 
+  it('makes one import after a lost response and a retry', async () => {
+    const device = await renderApp({ user: staff, path: '/staff/pay/imports/new' });
+    device.filePicker.nextFiles = [{ fileName: '0412.pdf', content: await server.createPdf() }];
+    device.network.dropResponses('POST /v1/staff/pay-document-imports');
+    await pressButton('Choisir les PDF');
+    await screen.findByRole('button', { name: 'Réessayer' });
+
+    device.network.setServerReachable(true);
+    await pressButton('Réessayer');
+
+    await screen.findByText('Lecture des matricules…');
+    expect((await staff.client.listPayImports()).items).toHaveLength(1);
+  });
+
   it('publishes an unmatched page to the worker chosen while viewing it', async () => {
     await openImport(['Scan']);
     await pressButton(/^Voir paie.pdf/);

@@ -86,11 +86,7 @@ describe('a temporary failure', () => {
   });
 
   it('creates one version when every response to the commit is lost', async () => {
-    device.network.interceptRequest = async (request, sendRequest) => {
-      const response = await sendRequest();
-      if (request === COMMIT_REQUEST) throw new TypeError('Network request failed');
-      return response;
-    };
+    device.network.dropResponses(COMMIT_REQUEST);
 
     await sendPhotographedPages(1);
     await waitFor(() => expect(device.clock.waitForDuration).toHaveBeenCalledWith(9000));

@@ -22,6 +22,15 @@ export class FakeNetwork {
       isReachable ? sendRequest() : Promise.reject(new TypeError('Network request failed'));
   }
 
+  /** The server handles each `droppedRequest` (`METHOD /path`), but its response is lost. */
+  dropResponses(droppedRequest) {
+    this.interceptRequest = async (request, sendRequest) => {
+      const response = await sendRequest();
+      if (request === droppedRequest) throw new TypeError('Network request failed');
+      return response;
+    };
+  }
+
   addListener(listener) {
     this.listeners.add(listener);
     listener(this.isOnline);

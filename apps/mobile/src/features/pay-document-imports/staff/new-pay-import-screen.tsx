@@ -12,7 +12,7 @@ import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApiMutation } from '../../../api';
+import { useApiMutation, useRequestId } from '../../../api';
 import {
   Column,
   Row,
@@ -21,7 +21,6 @@ import {
   SelectField,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
-import { useServices } from '../../../runtime/use-services';
 import { FilePrompt } from '../../imports/file-prompt';
 import { ImportScreen } from '../../imports/import-screen';
 import { usePeriodOptions } from '../../pay-documents/use-period-options';
@@ -32,7 +31,7 @@ const FIELD_STYLE = { flexGrow: 1, flexBasis: 260 };
 export function NewPayImportScreen(): ReactElement {
   const { t } = useTranslation('payImportsStaff');
   const { today, formatNumber } = useFormats();
-  const { createUuid } = useServices();
+  const { requestId } = useRequestId();
   const navigation = useNavigation();
   const periodOptions = usePeriodOptions();
   const createImport = useApiMutation('createPayImport');
@@ -41,7 +40,7 @@ export function NewPayImportScreen(): ReactElement {
 
   async function startImport(fileIds: string[]): Promise<void> {
     const { id } = await createImport.mutateAsync({
-      body: { id: createUuid(), kind, period, fileIds },
+      body: { id: requestId, kind, period, fileIds },
     });
     // Staff who left during a long upload find the import in the Pay section.
     if (navigation.isFocused()) router.replace(`/staff/pay/imports/${id}`);

@@ -26,6 +26,13 @@ export interface QueueItem<Body = unknown> {
   /** From 0 to 1. */
   progress: number;
   failure?: { code: ErrorCode; values: ErrorValues };
+  /** The item waits because its last attempt ended with a temporary failure. */
+  hasTemporaryFailure?: boolean;
+}
+
+/** True when a compact row shows the item's retry and discard actions. */
+export function hasSendFailed({ status, hasTemporaryFailure = false }: QueueItem): boolean {
+  return status === 'failed' || hasTemporaryFailure;
 }
 
 export interface NewQueueItem<Name extends RouteName> {

@@ -112,7 +112,7 @@ export class UploadQueue {
       return item;
     };
     try {
-      await this.updateItem(itemId, { status: 'sending' });
+      await this.updateItem(itemId, { status: 'sending', hasTemporaryFailure: false });
       await sendQueueItem({
         ...this.options,
         getItem,
@@ -127,7 +127,9 @@ export class UploadQueue {
       const canResume = isRetryableError(error) || hasErrorCode(error, 'unauthenticated');
       await this.updateItem(
         itemId,
-        canResume ? { status: 'waiting' } : { status: 'failed', failure: { code, values } },
+        canResume
+          ? { status: 'waiting', hasTemporaryFailure: true }
+          : { status: 'failed', failure: { code, values } },
       );
     }
   }

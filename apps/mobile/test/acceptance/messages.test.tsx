@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../fakes/create-fake-device';
-import { renderApp, TABLET_WINDOW } from '../render-app';
+import { closeApp, renderApp, TABLET_WINDOW } from '../render-app';
 import { fillField, pressButton } from '../user-actions';
 
 let candidate;
@@ -67,6 +67,19 @@ describe('thread', () => {
     expect(await listMessages()).toMatchObject([{ text: 'Je serai en retard' }]);
   });
 
+  it('sends a message on a tap after its automatic retries have failed', async () => {
+    const device = await renderApp({ user: candidate, path: '/messages' });
+    await screen.findByText('Écrivez à votre agence');
+    device.network.setServerReachable(false);
+    await submitMessage('Je serai en retard');
+    await screen.findByRole('button', { name: 'Abandonner' });
+
+    device.network.setServerReachable(true);
+    await pressButton('Réessayer');
+
+    expect(await screen.findByText('16:20 · Envoyé')).toBeOnTheScreen();
+  });
+
   it('opens a PDF that the user attached', async () => {
     const device = await renderApp({ user: candidate, path: '/messages' });
     device.filePicker.nextFiles = [{ fileName: 'CACES.pdf', content: await server.createPdf() }];
@@ -109,6 +122,17 @@ describe('thread', () => {
 });
 
 describe('staff inbox', () => {
+  it('asks before leaving a thread with an unsent reply', async () => {
+    await server.sendMessage(candidate);
+    await renderApp({ user: staff, path: '/staff/messages' });
+    await pressButton(/Inès Benali/);
+    await fillField('Votre message', 'Bien reçu');
+
+    await pressButton('Retour');
+
+    expect(await screen.findByText('Quitter sans enregistrer ?')).toBeOnTheScreen();
+  });
+
   it('clears the unanswered chip after a reply', async () => {
     await server.sendMessage(candidate);
     await renderApp({ user: staff, path: '/staff/messages', window: TABLET_WINDOW });
@@ -157,6 +181,21 @@ describe('push', () => {
     await renderApp({ user: staff, device });
 
     expect(await screen.findByText('Je serai en retard')).toBeOnTheScreen();
+  });
+
+  it('opens the first assignment although the phone last knew a candidate', async () => {
+    const device = await renderApp({ user: candidate });
+    await closeApp();
+    await server.registerDeviceToken(candidate);
+    await server.createValidDocuments(candidate);
+    await staff.client.createAssignment({
+      body: server.buildAssignmentRequest(candidate, { instructions: 'Entrée par le quai 4' }),
+    });
+    device.push.launchPayload = (await server.getSentPushes())[0].data;
+
+    await renderApp({ device });
+
+    expect(await screen.findByText('Entrée par le quai 4')).toBeOnTheScreen();
   });
 
   it("ignores a tap on another user's push", async () => {

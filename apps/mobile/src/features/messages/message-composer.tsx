@@ -15,6 +15,7 @@ import {
   RADII,
   Row,
   TEXT_VARIANTS,
+  UnsavedChangesGuard,
   useTheme,
 } from '../../design-system';
 import { useErrorTexts } from '../../i18n/use-error-texts';
@@ -30,11 +31,17 @@ export interface MessageDraft {
 interface MessageComposerProps {
   /** Each new value is inserted before the text being written. */
   prefix?: string;
+  /** Asks before navigation removes the screen with a draft. A tab keeps its draft instead. */
+  guardsDraft?: boolean;
   /** Resolves once the message is queued; only then is the draft cleared. */
   onSend: (draft: MessageDraft) => Promise<unknown>;
 }
 
-export function MessageComposer({ prefix = '', onSend }: MessageComposerProps): ReactElement {
+export function MessageComposer({
+  prefix = '',
+  guardsDraft,
+  onSend,
+}: MessageComposerProps): ReactElement {
   const { t } = useTranslation('messages');
   const { translateErrorCode } = useErrorTexts();
   const { colors, colorScheme } = useTheme();
@@ -58,10 +65,12 @@ export function MessageComposer({ prefix = '', onSend }: MessageComposerProps): 
     },
   });
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
-  const canSend = (text.trim() !== '' || file !== null) && !isTooLong;
+  const hasDraft = text.trim() !== '' || file !== null;
+  const canSend = hasDraft && !isTooLong;
 
   return (
     <Column gap={8} style={styles.composer}>
+      {guardsDraft && <UnsavedChangesGuard hasUnsavedChanges={hasDraft} />}
       <ErrorBanner error={sending.error} />
       {isTooLong && (
         <FieldErrorMessage

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Divider, Icon, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { hasSendFailed } from '../../offline/queue-item';
 import { QueueItemActions } from '../../offline/queue-item-actions';
 import { QueueStatusChip } from '../../offline/queue-status-chip';
 import { useFileActions } from '../files/use-file-actions';
@@ -91,7 +92,7 @@ export function MessageRow({ row }: { row: ThreadRow }): ReactElement {
         )}
         {row.endsGroup && <MessageCaption row={row} />}
       </Column>
-      {queueItem?.status === 'failed' && (
+      {queueItem && hasSendFailed(queueItem) && (
         <Card>
           <QueueItemActions key={queueItem.id} item={queueItem} />
         </Card>

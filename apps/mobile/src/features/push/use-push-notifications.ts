@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../api';
-import { openPath } from '../../navigation/worker-tabs';
+import { useOpenPathWhenAllowed } from '../../navigation/use-open-path-when-allowed';
 import { useApiClient, useCurrentUser, useServices } from '../../runtime/use-services';
 import { usePushPermission } from './use-push-permission';
 import { usePushPermissionPrompt } from './use-push-permission-prompt';
@@ -30,6 +30,7 @@ function usePushNavigation(): void {
   const { push } = useServices();
   const userId = useCurrentUser().id;
   const { mutate: markNotificationRead } = useApiMutation('markNotificationRead');
+  const openPathWhenAllowed = useOpenPathWhenAllowed();
 
   useEffect(() => {
     let lastNotificationId: string | undefined;
@@ -39,9 +40,9 @@ function usePushNavigation(): void {
       if (pushData?.userId !== userId || pushData.notificationId === lastNotificationId) return;
       lastNotificationId = pushData.notificationId;
       markNotificationRead({ params: { id: pushData.notificationId } });
-      openPath(pushData.path);
+      openPathWhenAllowed(pushData.path);
     });
-  }, [markNotificationRead, push, userId]);
+  }, [markNotificationRead, openPathWhenAllowed, push, userId]);
 }
 
 /** Runs push for the signed-in user, and removes their delivered pushes when the session ends. */

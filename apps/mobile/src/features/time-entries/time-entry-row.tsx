@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { hasSendFailed } from '../../offline/queue-item';
 import { QueueItemActions } from '../../offline/queue-item-actions';
 import { QueueStatusChip } from '../../offline/queue-status-chip';
 import { formatShiftTimes, useAssignmentFormats } from '../assignments/use-assignment-formats';
@@ -70,7 +71,7 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
         }
       />
       {!!timeEntry.reason && <DecisionReason timeEntry={timeEntry} />}
-      {queueItem?.status === 'failed' && (
+      {queueItem && hasSendFailed(queueItem) && (
         <Column style={{ paddingBottom: 12 }}>
           <QueueItemActions item={queueItem} />
         </Column>

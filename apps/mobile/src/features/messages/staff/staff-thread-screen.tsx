@@ -64,7 +64,7 @@ export function StaffThread({
           message={t('emptyThreadMessage')}
         />
       }
-      composer={<MessageComposer onSend={sendMessage} />}
+      composer={<MessageComposer guardsDraft={!isPane} onSend={sendMessage} />}
     />
   );
 }

@@ -137,6 +137,18 @@ describe('staff inbox', () => {
     expect(await screen.findByRole('button', { name: 'Créer la mission' })).toBeOnTheScreen();
   });
 
+  it('keeps the open application when a colleague decides it', async () => {
+    const { id } = await server.createApplication(await server.createCandidate());
+    const [staff, colleague] = [await server.createStaff(), await server.createStaff()];
+    await renderApp({ user: staff, path: '/staff/applications', window: TABLET_WINDOW });
+    await screen.findByRole('button', { name: 'Accepter' });
+
+    await colleague.client.acceptApplication({ params: { id } });
+
+    await screen.findByText('Tout est traité');
+    expect(await screen.findByRole('button', { name: 'Créer la mission' })).toBeOnTheScreen();
+  });
+
   it("schedules an interview at the branch's address", async () => {
     const candidate = await server.createCandidate();
     const { id } = await server.createApplication(candidate);

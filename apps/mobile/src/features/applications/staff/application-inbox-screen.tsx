@@ -16,7 +16,8 @@ import {
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
-import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
+import { StaffSplitScreen } from '../../../navigation/staff/staff-split-screen';
+import { useStableSelection } from '../../../navigation/staff/use-stable-selection';
 import { ApplicationStatusChip } from '../application-status-chip';
 import { StaffApplicationDetail } from './staff-application-screen';
 
@@ -45,7 +46,11 @@ export function ApplicationInboxScreen(): ReactElement {
   }>();
   const state = stateParam === 'closed' ? 'closed' : 'open';
   const applicationsQuery = useApiListQuery('listStaffApplications', { query: { state, offerId } });
-  const selection = useDetailSelection('/staff/applications', applicationsQuery.data?.items[0]?.id);
+  const selection = useStableSelection(
+    '/staff/applications',
+    applicationsQuery.data?.items,
+    `${state}/${offerId ?? ''}`,
+  );
   const { selectedId } = selection;
   const stateOptions = [
     { value: 'open', label: useBadgeLabel(t('open'), applicationsQuery.data?.openCount ?? 0) },
@@ -62,15 +67,7 @@ export function ApplicationInboxScreen(): ReactElement {
       {!!offerId && <OfferFilterChip offerId={offerId} />}
     </>
   );
-  // A decided application leaves the list; selecting it keeps it in the pane for the next step.
-  const detail = selectedId && (
-    <StaffApplicationDetail
-      key={selectedId}
-      id={selectedId}
-      isPane
-      onDecisionStart={() => selection.selectItem(selectedId)}
-    />
-  );
+  const detail = selectedId && <StaffApplicationDetail key={selectedId} id={selectedId} isPane />;
 
   return (
     <StaffSplitScreen

@@ -61,23 +61,10 @@ function FollowUpAction({
   );
 }
 
-interface DecisionActionsProps {
-  application: StaffApplication;
-  onDecisionStart?: () => void;
-}
-
-export function DecisionActions({
-  application,
-  onDecisionStart,
-}: DecisionActionsProps): ReactElement {
+export function DecisionActions({ application }: { application: StaffApplication }): ReactElement {
   const { t } = useTranslation('applicationsStaff');
   const [decision, setDecision] = useState<Decision>();
   const closeSheet = (): void => setDecision(undefined);
-
-  function startDecision(newDecision: Decision): void {
-    onDecisionStart?.();
-    setDecision(newDecision);
-  }
 
   return (
     <>
@@ -87,15 +74,15 @@ export function DecisionActions({
             variant="outline"
             isFlexible
             label={t('reject.action')}
-            onPress={() => startDecision('reject')}
+            onPress={() => setDecision('reject')}
           />
           <Button
             variant="tonal"
             isFlexible
             label={t(application.interview ? 'interview.move' : 'interview.action')}
-            onPress={() => startDecision('interview')}
+            onPress={() => setDecision('interview')}
           />
-          <Button isFlexible label={t('accept.action')} onPress={() => startDecision('accept')} />
+          <Button isFlexible label={t('accept.action')} onPress={() => setDecision('accept')} />
         </Row>
       ) : (
         <FollowUpAction application={application} />

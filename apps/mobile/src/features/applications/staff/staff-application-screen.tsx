@@ -71,14 +71,9 @@ function SideBySideContent({ application }: { application: StaffApplication }): 
 interface StaffApplicationDetailProps {
   id: string;
   isPane?: boolean;
-  onDecisionStart?: () => void;
 }
 
-export function StaffApplicationDetail({
-  id,
-  isPane,
-  onDecisionStart,
-}: StaffApplicationDetailProps): ReactElement {
+export function StaffApplicationDetail({ id, isPane }: StaffApplicationDetailProps): ReactElement {
   const { t } = useTranslation(['applicationsStaff', 'applications']);
   const applicationQuery = useApiQuery('getStaffApplication', { params: { id } });
   const headerVariant = isPane ? 'pane' : 'nested';
@@ -91,7 +86,7 @@ export function StaffApplicationDetail({
           title={formatFullName(application.applicant)}
           subtitle={isPane ? undefined : t(`applications:statuses.${application.status}`)}
           actions={isPane && <ApplicationStatusChip status={application.status} />}
-          footer={<DecisionActions application={application} onDecisionStart={onDecisionStart} />}
+          footer={<DecisionActions application={application} />}
         >
           <StaleDataNotice query={applicationQuery} />
           {isPane && canPreviewFile(application.cvFile) ? (

@@ -1,12 +1,7 @@
-import {
-  ApiError,
-  apiRoutes,
-  hasErrorCode,
-  sendApiRequest,
-  type AuthResult,
-} from '@relais/contracts';
+import { apiRoutes, hasErrorCode, sendApiRequest, type AuthResult } from '@relais/contracts';
 
 import type { AppServices } from '../services/app-services';
+import { createUnauthenticatedError } from './create-unauthenticated-error';
 
 export type Tokens = Pick<AuthResult, 'accessToken' | 'refreshToken'>;
 
@@ -38,13 +33,7 @@ export function createTokenManager(
   let isClosed = false;
 
   function getTokens(): Tokens {
-    if (isClosed)
-      throw new ApiError({
-        status: 401,
-        code: 'unauthenticated',
-        title: 'Unauthorized',
-        detail: 'The authSession has ended',
-      });
+    if (isClosed) throw createUnauthenticatedError('The authSession has ended');
     return tokens;
   }
 

@@ -2,13 +2,13 @@ import {
   HEARTBEAT_INTERVAL_MS,
   LIVE_EVENTS_PATH,
   UNAUTHENTICATED_CLOSE_CODE,
-  ApiError,
   type LiveEvent,
 } from '@relais/contracts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { AppServices } from '../services/app-services';
 import type { Authorizer } from './auth-tokens';
+import { createUnauthenticatedError } from './create-unauthenticated-error';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -39,14 +39,7 @@ function runSocket(
     socket.onerror = () => resolve();
     socket.onclose = ({ code }) => {
       if (code !== UNAUTHENTICATED_CLOSE_CODE) return resolve();
-      reject(
-        new ApiError({
-          status: 401,
-          code: 'unauthenticated',
-          title: 'Unauthorized',
-          detail: `WebSocket closed with code ${code}`,
-        }),
-      );
+      reject(createUnauthenticatedError(`WebSocket closed with code ${code}`));
     };
   }).finally(() => {
     clearTimeout(silenceTimeout);

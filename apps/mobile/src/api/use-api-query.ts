@@ -19,7 +19,7 @@ import { useApiClient, useAuthSession } from '../runtime/use-services';
 
 const TRANSIENT_GC_TIME_MS = 5 * 60_000;
 
-export interface ApiQueryOptions {
+interface ApiQueryOptions {
   isEnabled?: boolean;
   /** Keeps the result out of the offline cache, for inputs such as typed text. */
   isTransient?: boolean;

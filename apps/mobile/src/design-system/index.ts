@@ -13,6 +13,7 @@ export * from './display/avatar';
 export * from './display/badge';
 export * from './display/banner';
 export * from './display/bar-chart';
+export * from './display/card-segment';
 export * from './display/card';
 export * from './display/detail-row';
 export * from './display/hero-card';

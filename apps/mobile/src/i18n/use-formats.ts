@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../runtime/use-services';
 
-export interface Formats {
+interface Formats {
   locale: Locale;
   /** The phone's date, for display. Rules use the date that the server sends. */
   today: string;

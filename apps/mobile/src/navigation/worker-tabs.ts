@@ -19,7 +19,7 @@ export const TAB_ICONS = {
   pay: Wallet,
   messages: MessageCircle,
 };
-export type TabName = keyof typeof TAB_ICONS;
+type TabName = keyof typeof TAB_ICONS;
 
 export function getTabNames(role: Role): TabName[] {
   return role === 'temp'

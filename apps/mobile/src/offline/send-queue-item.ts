@@ -13,7 +13,7 @@ import type { QueuedFile, QueueItem } from './queue-item';
 
 const RETRY_DELAYS_MS = [1000, 3000, 9000];
 
-export interface SendContext extends Pick<AppServices, 'clock' | 'fileStore'> {
+interface SendContext extends Pick<AppServices, 'clock' | 'fileStore'> {
   apiClient: ApiClient;
   uploadFile: FileUploader;
   /** Throws when the item was discarded or the queue was closed. */

@@ -16,7 +16,7 @@ import { loadQueue, saveQueue } from './queue-storage';
 import { sendQueueItem } from './send-queue-item';
 import { getUserDirectory } from './user-paths';
 
-export interface UploadQueueOptions extends Pick<
+interface UploadQueueOptions extends Pick<
   AppServices,
   'clock' | 'createUuid' | 'fileStore' | 'localStore'
 > {

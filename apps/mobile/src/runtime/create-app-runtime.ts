@@ -11,7 +11,7 @@ import { AuthSession } from './auth-session';
 import { sendPendingRevocations } from './pending-revocations';
 import { loadPreferences, type Preferences } from './preferences';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'success' | 'danger';
 }

@@ -6,7 +6,7 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   uri: string;
   url: string;
   headers: Record<string, string>;

@@ -11,7 +11,7 @@ const MAX_BAR_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 3;
 const BAR_SHAPE = { width: 35, borderRadius: 3, borderTopLeftRadius: 10, borderTopRightRadius: 10 };
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   accessibilityLabel: string;

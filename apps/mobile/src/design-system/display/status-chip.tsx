@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { getToneColors, type Tone } from '../theme/colors';
 
-export interface StatusChipProps {
+interface StatusChipProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { OpenSheet, type SheetProps } from './sheet-window';
 
-export interface BottomSheetProps extends SheetProps {
+interface BottomSheetProps extends SheetProps {
   isOpen: boolean;
 }
 

@@ -23,12 +23,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({
-  label,
-  description,
-  isSelected,
-  onPress,
-}: OptionRowProps): ReactElement {
+function OptionRow({ label, description, isSelected, onPress }: OptionRowProps): ReactElement {
   return (
     <Touchable role="radio" aria-checked={isSelected} hasSelectionHaptic onPress={onPress}>
       <Column

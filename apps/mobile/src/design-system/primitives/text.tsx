@@ -20,7 +20,7 @@ export function LimitedFontScale({ children }: { children: ReactNode }): ReactEl
   return <FontScaleLimitContext value={MIN_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>;
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';

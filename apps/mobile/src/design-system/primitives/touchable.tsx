@@ -15,7 +15,7 @@ const SELECTION_TRANSITION = createTransition(
   [DURATIONS_MS.press, DURATIONS_MS.press, DURATIONS_MS.selection],
 );
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
   /** Plays the selection haptic: for chips, switches, stars and steps. */
   hasSelectionHaptic?: boolean;

@@ -9,7 +9,7 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { useTheme } from '../theme/theme';
 
-export interface TabItem {
+interface TabItem {
   label: string;
   icon: IconComponent;
   isSelected: boolean;

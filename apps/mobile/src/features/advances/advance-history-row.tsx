@@ -1,9 +1,8 @@
 import type { Advance } from '@relais/contracts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Column, Divider, ListRow, RADII, useTheme } from '../../design-system';
+import { CardSegment, ListRow } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { AdvanceStatusChip } from './advance-status-chip';
 
@@ -13,24 +12,14 @@ interface AdvanceHistoryRowProps {
   isLast: boolean;
 }
 
-/** Each row draws its own part of one card, since a virtualized list has no wrapper for them all. */
 export function AdvanceHistoryRow({
   advance,
   isFirst,
   isLast,
 }: AdvanceHistoryRowProps): ReactElement {
-  const { colors } = useTheme();
   const { formatDate, formatWholeEuros } = useFormats();
   return (
-    <Column
-      fill="surface"
-      style={[
-        styles.row,
-        isFirst && styles.first,
-        isLast && styles.last,
-        { borderColor: colors.border },
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         title={formatWholeEuros(advance.amountCents)}
         subtitle={[formatDate(advance.createdAt, 'date'), advance.refuseReason]
@@ -39,17 +28,6 @@ export function AdvanceHistoryRow({
         trailing={<AdvanceStatusChip status={advance.status} />}
         onPress={() => router.push(`/advances/${advance.id}`)}
       />
-      {!isLast && <Divider />}
-    </Column>
+    </CardSegment>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-});

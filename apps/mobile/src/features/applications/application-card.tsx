@@ -3,20 +3,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import {
-  Card,
-  Column,
-  Divider,
-  Icon,
-  ListRow,
-  RADII,
-  Row,
-  StepProgress,
-  Text,
-  useTheme,
-} from '../../design-system';
+import { Card, CardSegment, Icon, ListRow, Row, StepProgress, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { OfferHeading } from '../offers/offer-heading';
 import { SectorTile } from '../offers/sectors/sector-tile';
@@ -61,26 +49,15 @@ interface ClosedApplicationRowProps {
   isLast: boolean;
 }
 
-/** Consecutive rows draw one card, while each stays an item of the virtualized list. */
 export function ClosedApplicationRow({
   application,
   isFirst,
   isLast,
 }: ClosedApplicationRowProps): ReactElement {
-  const { colors } = useTheme();
   const { formatRelativeDay } = useFormats();
   const { id, offer, status, updatedAt } = application;
   return (
-    <Column
-      fill="surface"
-      style={[
-        styles.row,
-        { borderColor: colors.border },
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-      ]}
-    >
-      {!isFirst && <Divider />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         title={offer.title}
         leading={<SectorTile sector={offer.sector} />}
@@ -94,20 +71,6 @@ export function ClosedApplicationRow({
         }
         onPress={() => router.push(`/applications/${id}`)}
       />
-    </Column>
+    </CardSegment>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-});

@@ -13,7 +13,7 @@ import X from 'lucide-react-native/icons/x';
 
 import type { IconComponent, Tone } from '../../design-system';
 
-export type DisplayState = DocumentState | DocumentIssue;
+type DisplayState = DocumentState | DocumentIssue;
 
 /** In list order: the states that need action come first. */
 export const STATE_STYLES = {

@@ -3,7 +3,7 @@ import type { Size } from '../../services/capture-services';
 export const MAX_SCALE = 4;
 /** `x` and `y` are the offset of the content's centre from the viewport's centre. */
 export const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
-export type ZoomTransform = typeof IDENTITY_TRANSFORM;
+type ZoomTransform = typeof IDENTITY_TRANSFORM;
 
 /** Moves the content, which never uncovers an edge of the viewport. */
 export function applyPan(

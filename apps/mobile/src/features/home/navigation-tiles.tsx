@@ -13,7 +13,7 @@ import {
 } from '../../design-system';
 import { openPath } from '../../navigation/worker-tabs';
 
-export interface NavigationTile {
+interface NavigationTile {
   label: string;
   icon: IconComponent;
   path: string;

@@ -5,7 +5,7 @@ import { Card, Column, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useStaffLayout } from '../../navigation/staff/use-staff-layout';
 
-export interface ImportShare {
+interface ImportShare {
   count: number;
   label: string;
   color: 'success' | 'warning' | 'danger' | 'neutral';

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Column, Divider, RADII, Section, useTheme } from '../../design-system';
+import { CardSegment, Column, Section } from '../../design-system';
 
 /** A row of a virtualized list that is drawn as titled cards. */
 export interface SectionRow<Value> {
@@ -31,38 +30,12 @@ export function SectionRowFrame({
   row: SectionRow<unknown>;
   children: ReactNode;
 }): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Column gap={8} style={!!sectionTitle && styles.section}>
+    <Column gap={8} style={{ paddingTop: sectionTitle ? 4 : 0, paddingBottom: isLast ? 12 : 0 }}>
       {!!sectionTitle && <Section title={sectionTitle} />}
-      <Column
-        fill="surface"
-        style={[
-          styles.row,
-          { borderColor: colors.border },
-          !!sectionTitle && styles.firstRow,
-          isLast && styles.lastRow,
-        ]}
-      >
+      <CardSegment isFirst={!!sectionTitle} isLast={isLast}>
         {children}
-        {!isLast && <Divider />}
-      </Column>
+      </CardSegment>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingTop: 4 },
-  row: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastRow: {
-    marginBottom: 12,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-});

@@ -6,7 +6,7 @@ import { useErrorTexts } from '../../../i18n/use-error-texts';
 import { useServices, useUserScope } from '../../../runtime/use-services';
 import type { LocalFile } from '../../../services/file-services';
 
-export interface PdfUpload extends LocalFile {
+interface PdfUpload extends LocalFile {
   id: string;
   isSent?: boolean;
   error?: unknown;

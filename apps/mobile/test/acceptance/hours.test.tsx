@@ -56,6 +56,24 @@ describe('hours', () => {
     expect(await listTimeEntries(worker)).toHaveLength(1);
   });
 
+  it('does not restore the previous hours when an unsent edit is deleted', async () => {
+    const { device } = await openAsWorker('/hours');
+    await screen.findByText('sur 35 h prévues');
+    device.network.setOnline(false);
+    await pressButton(CONFIRM_FRIDAY);
+    await pressButton(/En attente d’envoi/);
+    await pickDateTime('Fin', '15:00');
+    await pressButton('Envoyer mes heures');
+    await waitFor(() => expect(screen.queryByText('Envoyer mes heures')).not.toBeOnTheScreen());
+    await pressButton(/08:00 – 15:00/);
+
+    await pressButton('Supprimer ces heures');
+    await screen.findByText('Supprimer ces heures ?');
+    await pressButton('Supprimer ces heures');
+
+    expect(await screen.findByRole('button', { name: CONFIRM_FRIDAY })).toBeOnTheScreen();
+  });
+
   it('shows why the server refused a queued entry', async () => {
     await openAsWorker('/hours', { workedMinutes: 45 * 60 });
     await pressButton('Ajouter des heures');

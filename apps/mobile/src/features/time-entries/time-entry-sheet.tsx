@@ -13,11 +13,15 @@ function DeleteEntryButton({ id, onDeleted }: { id: string; onDeleted: () => voi
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteTimeEntry = useApiMutation('deleteTimeEntry');
   const uploadQueue = useUploadQueue();
-  const isQueued = useQueuedItems('submitTimeEntry').some((item) => item.id === id);
+  const queuedItems = useQueuedItems('submitTimeEntry');
 
-  async function deleteEntry(): Promise<void> {
-    await (isQueued ? uploadQueue.removeItem(id) : deleteTimeEntry.mutateAsync({ params: { id } }));
-    onDeleted();
+  async function deleteEntry(entryId: string): Promise<void> {
+    const queuedItem = queuedItems.find((item) => item.id === entryId);
+    if (!queuedItem) return deleteTimeEntry.mutateAsync({ params: { id: entryId } });
+    // Removing an unsent edit alone would restore the entry that it replaces.
+    const { replacedTimeEntryId } = queuedItem.body;
+    if (replacedTimeEntryId) await deleteEntry(replacedTimeEntryId);
+    return uploadQueue.removeItem(entryId);
   }
 
   return (
@@ -28,7 +32,7 @@ function DeleteEntryButton({ id, onDeleted }: { id: string; onDeleted: () => voi
         title={t('deleteTitle')}
         message={t('deleteMessage')}
         confirmLabel={t('delete')}
-        onConfirm={deleteEntry}
+        onConfirm={() => deleteEntry(id).then(onDeleted)}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,12 +1,13 @@
 import { CONTENT_TYPES, TIME_ENTRY_IMPORT_FIELDS } from '@relais/contracts';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 
 import { findHeader, MAX_HEADER_LINE } from './find-header';
 import { TableError } from './table-error';
 
+const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
 const DELIMITERS = [';', ',', '\t', '|'];
 const MS_PER_MINUTE = 60_000;
 /** Excel stores a time without a date on its epoch day, in 1899 or 1904. */
@@ -22,12 +23,10 @@ function selectBestTable<Table extends { rows: string[][] }>(tables: Table[]): T
   )[0];
 }
 
-/** `chardet.detect` ranks Latin-1 above UTF-8 for a French table with under four accents. */
 function decodeText(content: Buffer): string {
-  return iconv.decode(
-    content,
-    chardet.analyse(content).find(({ name }) => name.startsWith('UTF'))?.name ?? 'windows-1252',
-  );
+  const { encoding } = detect(content, { detectEncodings: ENCODINGS });
+  if (!encoding) throw new TableError('unreadable_table');
+  return iconv.decode(content, encoding);
 }
 
 function readCsvCells(content: Buffer): string[][] {

@@ -12,6 +12,7 @@ export const assignmentsMigration = sql`
     start_date date not null,
     end_date date not null check (end_date >= start_date),
     hourly_rate_cents integer not null check (hourly_rate_cents > 0),
+    previous_rates jsonb not null default '[]',
     sector text,
     city text,
     address text,

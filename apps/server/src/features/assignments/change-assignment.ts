@@ -15,6 +15,7 @@ import {
   assertNoDeletion,
   assertValidPeriod,
 } from './assignment-checks';
+import { buildPreviousRates } from './assignment-rates';
 import { buildDetailColumns } from './assignment-rows';
 import { lockOwnAssignment } from './get-assignment';
 import { recordAssignmentChange, type AssignmentChange } from './record-assignment-change';
@@ -57,7 +58,17 @@ export async function updateAssignment(
 ): Promise<void> {
   const assignment = await lockManagedAssignment(context, assignmentId);
   assertNoDeletion(assignment.worker);
-  await saveChange(context, assignment, 'updated', buildDetailColumns(details));
+  const today = getLocalDate(context.currentTime, assignment.worker.timeZone);
+  const previousRates = await buildPreviousRates(
+    context.transaction,
+    assignment,
+    details.hourlyRateCents,
+    today,
+  );
+  await saveChange(context, assignment, 'updated', {
+    ...buildDetailColumns(details),
+    previousRates: JSON.stringify(previousRates),
+  });
 }
 
 /** Throws unless the assignment can be extended to `endDate`, documents aside. */

@@ -1,7 +1,13 @@
 import type { Sector, UsualHours } from '@relais/contracts';
-import type { Selectable } from 'kysely';
+import type { ColumnType, Selectable } from 'kysely';
 
 import type { Json, Timestamp } from '../../database/column-types';
+
+export interface PreviousRate {
+  hourlyRateCents: number;
+  /** The first day of the next rate. */
+  changeDate: string;
+}
 
 export interface AssignmentsTables {
   assignments: {
@@ -16,6 +22,8 @@ export interface AssignmentsTables {
     startDate: string;
     endDate: string;
     hourlyRateCents: number;
+    /** Oldest first. */
+    previousRates: ColumnType<PreviousRate[], never, string>;
     sector: Sector | null;
     city: string | null;
     address: string | null;

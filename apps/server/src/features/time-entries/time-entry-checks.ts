@@ -10,6 +10,7 @@ import {
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getInstant } from '../../time-zones';
+import { getHourlyRateCents, type AssignmentRates } from '../assignments/assignment-rates';
 import type { AssignmentRow } from '../assignments/tables';
 import type { NewTimeEntryRow, TimeEntryRow } from './tables';
 
@@ -70,10 +71,11 @@ export function findShiftViolation(
 }
 
 export function buildTimeEntryRow(
-  assignment: Pick<AssignmentRow, 'id' | 'userId' | 'branchId' | 'hourlyRateCents'>,
+  assignment: Pick<AssignmentRow, 'id' | 'userId' | 'branchId'> & AssignmentRates,
   shift: ResolvedShift,
   columns: Pick<NewTimeEntryRow, 'id' | 'status' | 'createdAt'>,
 ): NewTimeEntryRow {
-  const { id: assignmentId, userId, branchId, hourlyRateCents } = assignment;
+  const { id: assignmentId, userId, branchId } = assignment;
+  const hourlyRateCents = getHourlyRateCents(assignment, shift.workDate);
   return { ...shift, ...columns, assignmentId, userId, branchId, hourlyRateCents };
 }

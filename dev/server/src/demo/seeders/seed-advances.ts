@@ -27,7 +27,7 @@ const ADVANCES: [
   ['lea', 0, 15_000, 'requested', { note: 'Pour la caution de mon nouveau logement.' }],
   ['nabil', -4, 20_000, 'paid'],
   ['nabil', 0, 24_000, 'requested'],
-  // The full cap of 35 hours; the correction of that Friday leaves an excess.
+  // The full cap of 35 hours; the correction of that Wednesday leaves an excess.
   ['karim', -1, 22_300, 'paid'],
   ['marie', 0, 18_000, 'approved'],
   ['fatou', 0, 9000, 'requested'],

@@ -5,6 +5,11 @@ import { buildDetailColumns } from '@relais/server/features/assignments/assignme
 
 import type { DemoAgency } from '../demo-agency';
 import { DEMO_ASSIGNMENTS } from '../demo-assignments';
+import { isPublicHoliday } from '../public-holidays';
+
+function skipPublicHoliday(date: string, offsetDays: -1 | 1): string {
+  return isPublicHoliday(date) ? addCalendarDays(date, offsetDays) : date;
+}
 
 export async function seedAssignments({ services, users, today }: DemoAgency): Promise<void> {
   const getMonday = (weekIndex: number): string =>
@@ -15,8 +20,8 @@ export async function seedAssignments({ services, users, today }: DemoAgency): P
       id: randomUUID(),
       userId: users[personKey].id,
       branchId: users[personKey].branchId,
-      startDate: getMonday(firstWeekIndex),
-      endDate: addCalendarDays(getMonday(lastWeekIndex), 4),
+      startDate: skipPublicHoliday(getMonday(firstWeekIndex), 1),
+      endDate: skipPublicHoliday(addCalendarDays(getMonday(lastWeekIndex), 4), -1),
       createdAt: new Date(getMonday(Math.min(firstWeekIndex, 0) - 1)),
     }),
   );

@@ -16,6 +16,7 @@ import {
 
 import { DEMO_TIME_ZONE, type DemoAgency } from '../demo-agency';
 import type { DemoPersonKey } from '../demo-people';
+import { isPublicHoliday } from '../public-holidays';
 
 const THURSDAY_INDEX = 3;
 
@@ -29,7 +30,7 @@ const UNUSUAL_DAYS: {
   { personKey: 'malik', dayIndex: 1, endTime: '16:30' },
   { personKey: 'malik', dayIndex: -4, endTime: '13:00', reason: 'L’usine a fermé à 13 h.' },
   { personKey: 'karim', dayIndex: 0, endTime: '19:30' },
-  { personKey: 'karim', dayIndex: -3, endTime: '11:00', reason: 'Départ à 11 h selon le client.' },
+  { personKey: 'karim', dayIndex: -5, endTime: '11:00', reason: 'Départ à 11 h selon le client.' },
 ];
 
 function buildEntryRows(
@@ -39,20 +40,24 @@ function buildEntryRows(
   const { usualHours, userId } = assignment;
   if (!usualHours) return [];
   const getDayIndex = (date: string): number => countDaysBetween(getWeekStart(today), date);
-  // Monday is always entered, so the week has hours; a later day is left to enter.
-  const lastDayIndex = Math.min(Math.max(getDayIndex(today) - 1, 0), THURSDAY_INDEX);
+  // The first working day is always entered, so the week has hours; a later day is left to enter.
+  const firstDayIndex = isPublicHoliday(getWeekStart(today)) ? 1 : 0;
+  const todayIndex = getDayIndex(today);
+  const lastDayIndex =
+    todayIndex <= firstDayIndex ? todayIndex : Math.min(todayIndex - 1, THURSDAY_INDEX);
 
   return listPeriodDates(assignment)
     .filter((date) => isUsualWorkDate(date, assignment) && getDayIndex(date) <= lastDayIndex)
+    .filter((date) => !isPublicHoliday(date))
     .map((workDate) => {
       const dayIndex = getDayIndex(workDate);
       const { endTime = usualHours.endTime, reason = null } =
         UNUSUAL_DAYS.find(
           (day) => users[day.personKey].id === userId && day.dayIndex === dayIndex,
         ) ?? {};
-      // Marie's advance is approved, so her only submitted day is last Friday.
+      // Marie's advance is approved, so her only submitted day is last Wednesday.
       const isSubmitted =
-        userId === users.marie.id ? dayIndex === -3 : dayIndex >= 0 && userId !== users.malik.id;
+        userId === users.marie.id ? dayIndex === -5 : dayIndex >= 0 && userId !== users.malik.id;
       const shift = resolveShift(workDate, { ...usualHours, endTime }, DEMO_TIME_ZONE);
       const row = buildTimeEntryRow(assignment, shift, {
         id: randomUUID(),

@@ -21,6 +21,8 @@ const DATE_PATTERNS = {
   weekdayDate: 'EEE d MMM',
   /** `lundi 11 janvier` */
   weekdayDateLong: 'EEEE d MMMM',
+  /** `lundi 11` */
+  weekdayDay: 'EEEE d',
   weekday: 'EEE',
   weekdayLong: 'EEEE',
   day: 'd',
@@ -39,7 +41,9 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 export function formatDate(locale: Locale, value: string | Date, style: DateStyle): string {
   const date = typeof value === 'string' ? parseISO(value) : value;
   const dayPattern = locale === 'fr' && date.getDate() === 1 ? "d'er'" : 'd';
-  const pattern = DATE_PATTERNS[style].replace('d ', `${dayPattern}\u00a0`);
+  const pattern = DATE_PATTERNS[style]
+    .replace('d ', `${dayPattern}\u00a0`)
+    .replace(/ d$/, `\u00a0${dayPattern}`);
   return format(date, pattern, { locale: DATE_LOCALES[locale] });
 }
 

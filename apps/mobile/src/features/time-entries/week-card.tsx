@@ -13,9 +13,10 @@ import { buildWeekRows, getAssignmentDayKey, type WeekRow } from './week-rows';
 function RestRow({ firstDate, lastDate }: { firstDate: string; lastDate: string }): ReactElement {
   const { t } = useTranslation('timeEntries');
   const { formatDate } = useFormats();
-  const formatDay = (date: string): string =>
-    `${formatDate(date, 'weekdayLong')} ${formatDate(date, 'day')}`;
-  const days = { first: formatDay(firstDate), last: formatDay(lastDate) };
+  const days = {
+    first: formatDate(firstDate, 'weekdayDay'),
+    last: formatDate(lastDate, 'weekdayDay'),
+  };
   const rangeKey = countDaysBetween(firstDate, lastDate) === 1 ? 'twoDays' : 'dayRange';
   return (
     <Row accessible gap={12} style={{ paddingVertical: 14 }}>

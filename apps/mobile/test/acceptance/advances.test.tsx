@@ -148,6 +148,29 @@ describe('staff', () => {
     expect(await listAdvances(worker)).toMatchObject([{ status: 'approved' }]);
   });
 
+  it('approves an advance from Today', async () => {
+    const { worker } = await createRequest({ timeEntryStatus: 'submitted' });
+    await renderApp({ user: await server.createStaff(), path: '/staff', window: TABLET_WINDOW });
+
+    await pressButton(/^Accorder,/);
+    await pressButton('Valider les heures et accorder');
+
+    await screen.findByText('Aucune demande en attente.');
+    expect(await listAdvances(worker)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  it('refuses an advance from Today', async () => {
+    const { worker } = await createRequest();
+    await renderApp({ user: await server.createStaff(), path: '/staff', window: TABLET_WINDOW });
+
+    await pressButton(/^Refuser,/);
+    await fillField('Motif, visible par l’intérimaire', 'RIB à remplacer');
+    await pressButton('Refuser et prévenir');
+
+    await screen.findByText('Aucune demande en attente.');
+    expect(await listAdvances(worker)).toMatchObject([{ status: 'refused' }]);
+  });
+
   it('marks an approved advance as paid', async () => {
     const { worker } = await createRequest({}, { status: 'approved' });
     await openQueue('approved');

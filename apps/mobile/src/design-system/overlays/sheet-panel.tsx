@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -18,6 +18,7 @@ import { useTheme } from '../theme/theme';
 import { Coverable } from './coverable';
 
 const MAX_SHEET_WIDTH = 560;
+const MIN_DIALOG_WINDOW_SIDE = 700;
 const SLIDE_IN = createAnimation(
   { from: { transform: [{ translateY: 320 }] } },
   DURATIONS_MS.sheetOpen,
@@ -77,7 +78,7 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A bottom sheet over its scrim. */
+/** A bottom sheet over its scrim; on a tablet, a centred dialog. */
 export function SheetPanel({
   title,
   onClose,
@@ -88,13 +89,15 @@ export function SheetPanel({
   const { t } = useTranslation();
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isDialog = Math.min(width, height) >= MIN_DIALOG_WINDOW_SIDE;
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
 
   return (
     <Coverable>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + 12 }]}
+        style={[styles.scrim, { paddingTop: insets.top + 12 }, isDialog && styles.dialogScrim]}
       >
         <Scrim onPress={onClose} />
         <Animated.View
@@ -104,12 +107,17 @@ export function SheetPanel({
             styles.panel,
             isFullHeight && styles.fullHeight,
             { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, 12) },
+            isDialog && styles.dialog,
             isMotionReduced ? REDUCED_FADE_IN : SLIDE_IN,
           ]}
         >
           <GestureDetector gesture={swipeDown}>
             <View collapsable={false} style={styles.header}>
-              <Column fill="border" radius="full" style={styles.handle} />
+              <Column
+                fill={isDialog ? 'transparent' : 'border'}
+                radius="full"
+                style={styles.handle}
+              />
               {!!title && (
                 <Row gap={12}>
                   <Text role="heading" variant="titleMedium" isFlexible>
@@ -141,6 +149,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  dialogScrim: { justifyContent: 'center' },
+  dialog: { marginBottom: 24, paddingBottom: SCREEN_MARGIN, borderRadius: RADII.sheet },
   fullHeight: { flex: 1 },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
   handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: 8 },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, useBadgeLabel } from '../display/badge';
@@ -7,7 +7,10 @@ import { Column, Row } from '../primitives/box';
 import { Icon, type IconComponent } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
+import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+
+const MIN_REGULAR_LABEL_WINDOW_WIDTH = 360;
 
 interface TabItem {
   label: string;
@@ -18,6 +21,7 @@ interface TabItem {
 }
 
 function TabButton({ label, icon, isSelected, badgeCount = 0, onPress }: TabItem): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_LABEL_WINDOW_WIDTH;
   return (
     <Touchable
       role="tab"
@@ -33,7 +37,7 @@ function TabButton({ label, icon, isSelected, badgeCount = 0, onPress }: TabItem
         radius="full"
         align="center"
         justify="center"
-        style={styles.indicator}
+        style={{ width: isNarrow ? MIN_TARGET_SIZE : 56, height: 32 }}
       >
         <Icon icon={icon} color={isSelected ? 'onAccent' : 'textSecondary'} />
         <Badge count={badgeCount} style={styles.badge} />
@@ -44,6 +48,7 @@ function TabButton({ label, icon, isSelected, badgeCount = 0, onPress }: TabItem
         color={isSelected ? 'text' : 'textSecondary'}
         numberOfLines={1}
         allowFontScaling={false}
+        style={isNarrow && styles.narrowLabel}
       >
         {label}
       </Text>
@@ -99,7 +104,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingTop: 4,
   },
-  // The negative margin lets five tabs fit a 320 pt screen.
-  indicator: { width: 56, height: 32, marginHorizontal: -4 },
+  narrowLabel: { fontSize: 10 },
   badge: { position: 'absolute', top: -4, right: 2 },
 });

@@ -10,7 +10,8 @@ import {
   SegmentedControl,
   type ListQueryState,
 } from '../../design-system';
-import { QueueList, type QueueRowContent } from '../../navigation/staff/queue-list';
+import { QueueList } from '../../navigation/staff/queue-list';
+import type { QueueRowContent } from '../../navigation/staff/queue-row';
 import { StaffSplitScreen } from '../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../navigation/staff/use-stable-selection';
 import { openAuditLog } from '../audit/audit-log-screen';

@@ -1,20 +1,24 @@
 import { formatFullName, moveUserSchema } from '@relais/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Mail from 'lucide-react-native/icons/mail';
+import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery } from '../../api';
 import {
-  BottomSheet,
   Button,
-  Card,
-  DetailRow,
+  FormSheet,
   FormSubmitButton,
   IconText,
+  IconTile,
+  ListCard,
+  ListRow,
   QueryGate,
   Screen,
   ScreenScrollView,
+  StaleDataNotice,
   useSchemaForm,
 } from '../../design-system';
 import { AuditLinksSection } from '../audit/audit-links-section';
@@ -30,15 +34,15 @@ function MoveUserSheet({ userId, onClose }: { userId: string; onClose: () => voi
     onSubmit: (body) => moveUser.mutateAsync({ params: { id: userId }, body }).then(onClose),
   });
   return (
-    <BottomSheet
-      isOpen
+    <FormSheet
+      form={form}
       title={t('move')}
       onClose={onClose}
       footer={<FormSubmitButton form={form} label={t('confirmMove')} />}
     >
       <BranchField form={form} name="branchId" label={t('newBranch')} />
       <IconText text={t('moveHint')} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 
@@ -48,11 +52,10 @@ export function WorkerAccountDetail({
 }: AdministrationDetailProps): ReactElement {
   const { t } = useTranslation(['administration', 'auth', 'settings']);
   const [isMoving, setIsMoving] = useState(false);
+  const accountQuery = useApiQuery('getWorkerAccount', { params: { id } });
+
   return (
-    <QueryGate
-      query={useApiQuery('getWorkerAccount', { params: { id } })}
-      headerVariant={headerVariant}
-    >
+    <QueryGate query={accountQuery} headerVariant={headerVariant}>
       {(account) => (
         <Screen
           headerVariant={headerVariant}
@@ -68,14 +71,20 @@ export function WorkerAccountDetail({
             )
           }
         >
-          <ScreenScrollView>
-            <Card>
-              <DetailRow
-                label={t('auth:fields.email')}
-                value={account.email ?? t('workers.purged')}
+          <StaleDataNotice query={accountQuery} />
+          <ScreenScrollView onRefresh={accountQuery.refetch}>
+            <ListCard>
+              <ListRow
+                leading={<IconTile icon={Mail} size="small" />}
+                title={t('auth:fields.email')}
+                subtitle={account.email ?? t('workers.purged')}
               />
-              <DetailRow label={t('branch')} value={account.branchName} />
-            </Card>
+              <ListRow
+                leading={<IconTile icon={Store} size="small" />}
+                title={t('branch')}
+                subtitle={account.branchName}
+              />
+            </ListCard>
             <AuditLinksSection userId={id} />
           </ScreenScrollView>
           {isMoving && <MoveUserSheet userId={id} onClose={() => setIsMoving(false)} />}

@@ -1,4 +1,4 @@
-import type { Advance, AdvanceStatus } from '@relais/contracts';
+import { capitalizeText, type Advance, type AdvanceStatus } from '@relais/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -77,14 +77,16 @@ export function AdvanceDatesCard({ advance }: { advance: Advance }): ReactElemen
   const { status, createdAt, decidedAt, paidAt, note } = advance;
   return (
     <Card>
-      <DetailRow label={t('createdAt')} value={formatDayAndTime(createdAt)} />
+      <DetailRow label={t('createdAt')} value={capitalizeText(formatDayAndTime(createdAt))} />
       {!!decidedAt && (
         <DetailRow
           label={t(status === 'cancelled' ? 'cancelledAt' : 'decidedAt')}
-          value={formatDayAndTime(decidedAt)}
+          value={capitalizeText(formatDayAndTime(decidedAt))}
         />
       )}
-      {!!paidAt && <DetailRow label={t('paidAt')} value={formatDayAndTime(paidAt)} />}
+      {!!paidAt && (
+        <DetailRow label={t('paidAt')} value={capitalizeText(formatDayAndTime(paidAt))} />
+      )}
       {!!note && <DetailRow label={t('note')} value={note} />}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { getWeekPeriod, type Advance } from '@relais/contracts';
+import { capitalizeText, getWeekPeriod, type Advance } from '@relais/contracts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ export function AdvanceSentScreen({ advance }: { advance: Advance }): ReactEleme
       <DetailRow
         isOnBrand
         label={t('details.createdAt')}
-        value={formatDayAndTime(advance.createdAt)}
+        value={capitalizeText(formatDayAndTime(advance.createdAt))}
       />
       <DetailRow
         isOnBrand

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery, useApiQuery } from '../../api';
-import { Column, EmptyState, HeroCard, QueryList, Section, Text } from '../../design-system';
+import { Column, EmptyState, HeroCard, QueryRowList, Section, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useAssignmentFormats } from '../assignments/use-assignment-formats';
 import { AdvanceProgressCard } from './advance-cards';
@@ -60,7 +60,7 @@ export function AdvancesTab(): ReactElement {
   );
 
   return (
-    <QueryList
+    <QueryRowList
       query={{
         ...advancesQuery,
         data: items && { items },
@@ -73,9 +73,11 @@ export function AdvancesTab(): ReactElement {
         </>
       }
       footer={disabledButton}
-      ItemSeparatorComponent={null}
-      renderItem={({ item, index }) => (
-        <AdvanceHistoryRow advance={item} isFirst={index === 0} isLast={item === items?.at(-1)} />
+      renderRow={(advance) => (
+        <AdvanceHistoryRow
+          advance={advance}
+          onPress={() => router.push(`/advances/${advance.id}`)}
+        />
       )}
       emptyState={
         eligibility?.openAdvance ? (

@@ -17,6 +17,7 @@ export function RequestAdvanceButton({
   return (
     <Button
       variant="accent"
+      isCompact={!isDisabled}
       icon={isDisabled ? Lock : HandCoins}
       label={t('request')}
       isDisabled={isDisabled}

@@ -4,11 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardSegment, Icon, ListRow, Row, StepProgress, Text } from '../../design-system';
+import { Card, Icon, ListRow, Row, StepProgress, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
+import { formatWorkplace } from '../offers/format-workplace';
 import { OfferHeading } from '../offers/offer-heading';
 import { SectorTile } from '../offers/sectors/sector-tile';
-import { formatWorkplace } from '../offers/use-offer-texts';
 import { ApplicationStatusChip } from './application-status-chip';
 import { APPLICATION_STEP_COUNT, listUpcomingSteps } from './application-steps';
 
@@ -43,34 +43,26 @@ export function ApplicationCard({
   );
 }
 
-interface ClosedApplicationRowProps {
-  application: ApplicationSummary;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
 export function ClosedApplicationRow({
   application,
-  isFirst,
-  isLast,
-}: ClosedApplicationRowProps): ReactElement {
+}: {
+  application: ApplicationSummary;
+}): ReactElement {
   const { formatRelativeDay } = useFormats();
   const { id, offer, status, updatedAt } = application;
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <ListRow
-        title={offer.title}
-        leading={<SectorTile sector={offer.sector} />}
-        subtitle={
-          <Row gap={8} isWrapping>
-            <ApplicationStatusChip status={status} />
-            <Text variant="label" color="textSecondary">
-              {formatRelativeDay(updatedAt)}
-            </Text>
-          </Row>
-        }
-        onPress={() => router.push(`/applications/${id}`)}
-      />
-    </CardSegment>
+    <ListRow
+      title={offer.title}
+      leading={<SectorTile sector={offer.sector} />}
+      subtitle={
+        <Row gap={8} isWrapping>
+          <ApplicationStatusChip status={status} />
+          <Text variant="label" color="textSecondary">
+            {formatRelativeDay(updatedAt)}
+          </Text>
+        </Row>
+      }
+      onPress={() => router.push(`/applications/${id}`)}
+    />
   );
 }

@@ -4,7 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../api';
-import { Button, Column, EmptyState, QueryList, Screen, Section } from '../../design-system';
+import {
+  Button,
+  Column,
+  EmptyState,
+  CardSegment,
+  QueryList,
+  Screen,
+  Section,
+} from '../../design-system';
 import { openPath, useTabHeaderVariant } from '../../navigation/worker-tabs';
 import { OfferListSkeleton } from '../offers/offer-card';
 import { ApplicationCard, ClosedApplicationRow } from './application-card';
@@ -37,11 +45,9 @@ export function ApplicationListScreen(): ReactElement {
         {index === firstClosedIndex && (
           <Section title={t('closedSection', { total: closedCount })} />
         )}
-        <ClosedApplicationRow
-          application={item}
-          isFirst={index === firstClosedIndex}
-          isLast={index === items.length - 1}
-        />
+        <CardSegment isFirst={index === firstClosedIndex} isLast={index === items.length - 1}>
+          <ClosedApplicationRow application={item} />
+        </CardSegment>
       </Column>
     );
   }

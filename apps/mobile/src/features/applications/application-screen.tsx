@@ -15,11 +15,10 @@ import {
   PageHeading,
   QueryView,
   Screen,
-  useToasts,
 } from '../../design-system';
-import { useServices } from '../../runtime/use-services';
+import { useLinkActions } from '../links/use-link-actions';
+import { formatWorkplace } from '../offers/format-workplace';
 import { SectorTile } from '../offers/sectors/sector-tile';
-import { formatWorkplace } from '../offers/use-offer-texts';
 import { ApplicationActions } from './application-actions';
 import { listUpcomingSteps } from './application-steps';
 import { ApplicationTimeline } from './application-timeline';
@@ -28,8 +27,7 @@ import { useInterviewTime } from './use-interview-time';
 
 function InterviewCard({ interview }: { interview: Interview }): ReactElement {
   const { t } = useTranslation('applications', { keyPrefix: 'interview' });
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { openDirections } = useLinkActions();
   return (
     <HeroCard
       heading={{
@@ -43,7 +41,7 @@ function InterviewCard({ interview }: { interview: Interview }): ReactElement {
         isCompact
         icon={Navigation}
         label={t('directions')}
-        onPress={() => void links.openDirections(interview.address).catch(showError)}
+        onPress={() => openDirections(interview.address)}
       />
     </HeroCard>
   );

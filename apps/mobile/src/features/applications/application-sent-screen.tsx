@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, DetailRow, Divider, SuccessScreen, Text } from '../../design-system';
 import { openPath } from '../../navigation/worker-tabs';
-import { formatWorkplace, useOfferTexts } from '../offers/use-offer-texts';
+import { formatWorkplace } from '../offers/format-workplace';
+import { useOfferTexts } from '../offers/use-offer-texts';
 
 export function ApplicationSentScreen({
   offer,

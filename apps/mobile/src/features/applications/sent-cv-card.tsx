@@ -15,7 +15,7 @@ export function SentCvCard({ file }: { file: StoredFile }): ReactElement {
         title={t('sentCv')}
         subtitle={file.fileName}
         leading={<IconTile icon={FileUser} size="small" />}
-        onPress={() => openFile(file)}
+        onPress={() => openFile(file, t('sentCv'))}
       />
     </ListCard>
   );

@@ -4,10 +4,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 
 import { Card, Column, IconText, ListRow, Row } from '../../design-system';
+import { formatWorkplace } from '../offers/format-workplace';
 import { AssignmentActions } from './assignment-actions';
 import { AssignmentStatusChip } from './assignment-status-chip';
 import { AssignmentTile } from './assignment-tile';
-import { formatWorkplace, useAssignmentFormats } from './use-assignment-formats';
+import { useAssignmentFormats } from './use-assignment-formats';
 
 export function AssignmentCard({ assignment }: { assignment: Assignment }): ReactElement {
   const { formatPeriod } = useAssignmentFormats();

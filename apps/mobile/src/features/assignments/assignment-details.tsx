@@ -19,11 +19,12 @@ import {
   ListRow,
   Section,
   Text,
-  useToasts,
+  useIsNarrowWindow,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
-import { useServices } from '../../runtime/use-services';
-import { formatShiftTimes, formatWorkplace, useAssignmentFormats } from './use-assignment-formats';
+import { useLinkActions } from '../links/use-link-actions';
+import { formatWorkplace } from '../offers/format-workplace';
+import { formatShiftTimes, useAssignmentFormats } from './use-assignment-formats';
 
 interface AssignmentHeroProps {
   assignment: Assignment;
@@ -39,10 +40,11 @@ export function AssignmentHero({
   const { t } = useTranslation('assignments');
   const { formatShortPeriod, formatHourlyRate } = useAssignmentFormats();
   const { formatDate, formatDuration } = useFormats();
+  const isNarrow = useIsNarrowWindow();
   const rate = { label: t('facts.rate'), value: formatHourlyRate(assignment.hourlyRateCents) };
   // Three facts fit on a phone only when the period is reduced to its end.
   const facts =
-    weekMinutes === undefined
+    weekMinutes === undefined || isNarrow
       ? [{ label: t('facts.period'), value: formatShortPeriod(assignment) }, rate]
       : [
           { label: t('facts.end'), value: formatDate(assignment.endDate, 'dayMonth') },
@@ -81,14 +83,12 @@ export function AssignmentPracticalDetails({
   assignment: Assignment;
 }): ReactElement {
   const { t } = useTranslation('assignments');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { openDirections, callPhone } = useLinkActions();
   const { usualHours, address, city, contactName, contactPhone, instructions } = assignment;
   const fullAddress = [address, city].filter(Boolean).join(', ');
   const contact = [contactName, contactPhone && formatPhoneNumber(contactPhone)]
     .filter(Boolean)
     .join('\n');
-  const callContact = (): void => void links.openUrl(`tel:${contactPhone}`).catch(showError);
 
   return (
     <>
@@ -100,7 +100,7 @@ export function AssignmentPracticalDetails({
               leading={<IconTile icon={MapPin} />}
               title={t('directions')}
               subtitle={fullAddress}
-              onPress={() => void links.openDirections(fullAddress).catch(showError)}
+              onPress={() => openDirections(fullAddress)}
             />
           )}
           {!!contact && (
@@ -108,7 +108,7 @@ export function AssignmentPracticalDetails({
               leading={<IconTile icon={Phone} />}
               title={t('contact')}
               subtitle={contact}
-              onPress={contactPhone ? callContact : undefined}
+              onPress={contactPhone ? () => callPhone(contactPhone) : undefined}
             />
           )}
         </ListCard>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, HeroCard, ProgressBar, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
-import { formatWorkplace } from './use-assignment-formats';
+import { formatWorkplace } from '../offers/format-workplace';
 
 const MAX_SEGMENT_COUNT = 25;
 

@@ -4,7 +4,6 @@ import {
   getWeekPeriod,
   getWeekStart,
   isOvernightShift,
-  type Assignment,
   type AssignmentPeriod,
   type DateStyle,
   type Shift,
@@ -31,10 +30,6 @@ interface AssignmentFormats {
 
 export function formatShiftTimes({ startTime, endTime }: Shift): string {
   return `${startTime} – ${endTime}`;
-}
-
-export function formatWorkplace({ clientName, city }: Assignment): string {
-  return city ? `${clientName} · ${city}` : clientName;
 }
 
 export function useAssignmentFormats(): AssignmentFormats {

@@ -10,16 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiListQuery } from '../../api';
 import {
   BottomSheet,
-  Card,
-  Column,
   EmptyState,
   IconTile,
   ListCard,
   ListRow,
-  QueryList,
-  Row,
+  QueryRowList,
   Screen,
-  Text,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { usePersonName } from '../personal-data/use-person-name';
@@ -31,7 +27,7 @@ export function openAuditLog(filter: AuditFilter = {}): void {
   router.push({ pathname: '/staff/administration/audit', params: filter });
 }
 
-function AuditEntryCard({
+function AuditEntryRow({
   entry,
   onPress,
 }: {
@@ -44,22 +40,17 @@ function AuditEntryCard({
   const { action, actor, subject, resourceName, createdAt } = entry;
   const targetName = subject ? getPersonName(subject) : resourceName;
   const isRead = action === 'file.opened' || action === 'application.viewed';
+  const actorText = actor ? t('actor', { name: getPersonName(actor) }) : t('system');
+
   return (
-    <Card padding={12} onPress={actor || subject ? onPress : undefined}>
-      <Row gap={12}>
+    <ListRow
+      leading={
         <IconTile size="small" icon={isRead ? Eye : ScrollText} tone={isRead ? 'info' : 'brand'} />
-        <Column isFlexible gap={2}>
-          <Text variant="bodyStrong">
-            {AUDIT_ACTION_LABELS[action][locale]}
-            {targetName && ` · ${targetName}`}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {actor ? t('actor', { name: getPersonName(actor) }) : t('system')} ·{' '}
-            {formatDayAndTime(createdAt)}
-          </Text>
-        </Column>
-      </Row>
-    </Card>
+      }
+      title={[AUDIT_ACTION_LABELS[action][locale], targetName].filter(Boolean).join(' · ')}
+      subtitle={`${actorText} · ${formatDayAndTime(createdAt)}`}
+      onPress={actor || subject ? onPress : undefined}
+    />
   );
 }
 
@@ -115,11 +106,9 @@ export function AuditLogScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} subtitle={describeFilter()}>
-      <QueryList
+      <QueryRowList
         query={entriesQuery}
-        renderItem={({ item }) => (
-          <AuditEntryCard entry={item} onPress={() => setSelectedEntry(item)} />
-        )}
+        renderRow={(item) => <AuditEntryRow entry={item} onPress={() => setSelectedEntry(item)} />}
         emptyState={
           <EmptyState
             illustration="emptyApplications"

@@ -2,8 +2,8 @@ import { brand } from '@relais/contracts';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
-import { Checkbox, Column, FieldErrorMessage, Row, Text, useToasts } from '../../design-system';
-import { useServices } from '../../runtime/use-services';
+import { Checkbox, Column, FieldErrorMessage, Row, Text } from '../../design-system';
+import { useLinkActions } from '../links/use-link-actions';
 
 interface ConsentFieldProps {
   value: boolean;
@@ -13,15 +13,14 @@ interface ConsentFieldProps {
 
 export function ConsentField({ value, onChange, errorMessage }: ConsentFieldProps): ReactElement {
   const { t } = useTranslation('auth');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { openUrl } = useLinkActions();
   const renderLink = (url: string): ReactElement => (
     <Text
       role="link"
       variant="labelStrong"
       color="brandText"
       style={{ textDecorationLine: 'underline' }}
-      onPress={() => void links.openUrl(url).catch(showError)}
+      onPress={() => openUrl(url)}
     />
   );
 

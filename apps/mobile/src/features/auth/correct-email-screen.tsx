@@ -1,4 +1,5 @@
 import { correctEmailSchema } from '@relais/contracts';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { useApiMutation } from '../../api';
 import {
   FormScreen,
   FormTextField,
+  IconTile,
   PageHeading,
   useSchemaForm,
   useToasts,
@@ -30,6 +32,7 @@ export function CorrectEmailScreen(): ReactElement {
 
   return (
     <FormScreen form={form} submitLabel={t('forgotPassword.submit')}>
+      <IconTile icon={AtSign} size="large" />
       <PageHeading title={t('correctEmail.title')} subtitle={t('correctEmail.subtitle')} />
       <FormTextField
         form={form}

@@ -49,14 +49,14 @@ export const authTranslations = defineTranslations({
       submit: 'Recevoir un code',
     },
     resetPassword: {
-      title: 'Consultez vos e-mails',
+      title: 'Consultez votre messagerie',
       subtitle:
-        'Si un compte existe pour {{email}}, un code valable 30 minutes vient d’y être envoyé.',
+        'Si un compte existe pour {{email}}, un code valable 30\u00a0minutes vient d’y être envoyé.',
       submit: 'Changer mon mot de passe',
       done: 'Mot de passe modifié. Connectez-vous.',
     },
     verifyEmail: {
-      title: 'Confirmez votre e-mail',
+      title: 'Confirmez votre adresse',
       subtitle: 'Saisissez le code envoyé à {{email}}.',
       hint: 'Rien reçu ? Regardez dans vos courriers indésirables.',
       submit: 'Confirmer mon adresse',

@@ -19,11 +19,10 @@ import {
   Text,
   TextLink,
   Touchable,
-  useToasts,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { openPath } from '../../navigation/worker-tabs';
-import { useServices } from '../../runtime/use-services';
+import { useLinkActions } from '../links/use-link-actions';
 
 function ThresholdStatus({
   thresholdMinutes,
@@ -52,20 +51,15 @@ function ThresholdStatus({
   );
 }
 
-export function BenefitCard({
-  benefit,
+export function BenefitSummary({
+  benefit: { title, summary, eligibility, thresholdHours },
   approvedMinutes,
 }: {
-  benefit: Benefit;
+  benefit: Pick<Benefit, 'title' | 'summary' | 'eligibility' | 'thresholdHours'>;
   approvedMinutes: number;
 }): ReactElement {
-  const { t } = useTranslation('benefits');
-  const { links } = useServices();
-  const { showError } = useToasts();
-  const { title, summary, eligibility, url, phone, thresholdHours } = benefit;
-
   return (
-    <Card style={{ paddingBottom: 0 }}>
+    <>
       {thresholdHours !== null && (
         <ThresholdStatus thresholdMinutes={thresholdHours * 60} approvedMinutes={approvedMinutes} />
       )}
@@ -76,20 +70,34 @@ export function BenefitCard({
         <Text color="textSecondary">{summary}</Text>
       </Column>
       <IconText text={eligibility} />
+    </>
+  );
+}
+
+export function BenefitCard({
+  benefit,
+  approvedMinutes,
+}: {
+  benefit: Benefit;
+  approvedMinutes: number;
+}): ReactElement {
+  const { t } = useTranslation('benefits');
+  const { openUrl, callPhone } = useLinkActions();
+  const { title, url, phone } = benefit;
+
+  return (
+    <Card style={{ paddingBottom: 0 }}>
+      <BenefitSummary benefit={benefit} approvedMinutes={approvedMinutes} />
       {(url !== null || phone !== null) && (
         <Row gap={24} isWrapping>
           {url !== null && (
-            <TextLink
-              icon={ExternalLink}
-              label={t('openLink')}
-              onPress={() => void links.openUrl(url).catch(showError)}
-            />
+            <TextLink icon={ExternalLink} label={t('openLink')} onPress={() => openUrl(url)} />
           )}
           {phone !== null && (
             <TextLink
               icon={Phone}
               label={formatPhoneNumber(phone)}
-              onPress={() => void links.openUrl(`tel:${phone}`).catch(showError)}
+              onPress={() => callPhone(phone)}
             />
           )}
         </Row>

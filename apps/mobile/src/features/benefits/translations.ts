@@ -23,6 +23,7 @@ export const benefitsTranslations = defineTranslations({
     emptyMessage: 'Votre agence peut vous orienter vers d’autres aides.',
     editor: {
       scope: 'Ces avantages sont visibles par les intérimaires de toutes les agences.',
+      preview: 'Ce que verront les intérimaires',
       newTitle: 'Nouvel avantage',
       editTitle: 'Modifier l’avantage',
       category: 'Catégorie',
@@ -60,6 +61,7 @@ export const benefitsTranslations = defineTranslations({
     emptyMessage: 'Your branch can point you to other kinds of help.',
     editor: {
       scope: 'Temp workers of every branch see these benefits.',
+      preview: 'What temp workers will see',
       newTitle: 'New benefit',
       editTitle: 'Edit the benefit',
       category: 'Category',

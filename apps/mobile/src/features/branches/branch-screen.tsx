@@ -15,16 +15,14 @@ import {
   QueryView,
   Screen,
   Section,
-  useToasts,
 } from '../../design-system';
-import { useServices } from '../../runtime/use-services';
+import { useLinkActions } from '../links/use-link-actions';
 import { OpeningHoursCard } from './opening-hours-card';
 import { useOpeningStatus } from './use-opening-status';
 
 function BranchDetails({ branch }: { branch: Branch }): ReactElement {
   const { t } = useTranslation('branches');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { openDirections, callPhone } = useLinkActions();
   const address = `${branch.address}, ${branch.city}`;
   return (
     <>
@@ -40,13 +38,13 @@ function BranchDetails({ branch }: { branch: Branch }): ReactElement {
           title={t('call')}
           subtitle={formatPhoneNumber(branch.phone)}
           leading={<IconTile icon={Phone} />}
-          onPress={() => void links.openUrl(`tel:${branch.phone}`).catch(showError)}
+          onPress={() => callPhone(branch.phone)}
         />
         <ListRow
           title={t('directions')}
           subtitle={address}
           leading={<IconTile icon={MapPin} />}
-          onPress={() => void links.openDirections(address).catch(showError)}
+          onPress={() => openDirections(address)}
         />
       </ListCard>
       <Section title={t('openingHours')}>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../i18n/use-formats';
 import { useServices } from '../../runtime/use-services';
 
-/** `18 h` or `8 h 30` in French; `HH:mm` in English. */
+/** `18 h` or `8 h 30` in French; `8:30` in English. */
 export function formatOpeningTime(locale: Locale, time: string): string {
-  if (locale === 'en') return time;
-  return time.replace(/^0/, '').replace(':00', '\u00a0h').replace(':', '\u00a0h\u00a0');
+  const shortTime = time.replace(/^0/, '');
+  if (locale === 'en') return shortTime;
+  return shortTime.replace(':00', '\u00a0h').replace(':', '\u00a0h\u00a0');
 }
 
 /** `Ouverte jusqu’à 18 h`, or when the branch opens next. */

@@ -4,22 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import {
-  BrandScreen,
-  Button,
-  Column,
-  Illustration,
-  Logo,
-  Row,
-  Text,
-  useToasts,
-} from '../../design-system';
-import { useServices } from '../../runtime/use-services';
+import { BrandScreen, Button, Column, Illustration, Logo, Row, Text } from '../../design-system';
+import { useLinkActions } from '../links/use-link-actions';
 
 export function UpdateRequiredScreen(): ReactElement {
   const { t } = useTranslation('config');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { openUrl } = useLinkActions();
   const storeUrl =
     Platform.OS === 'ios'
       ? brand.appStoreUrl
@@ -42,7 +32,7 @@ export function UpdateRequiredScreen(): ReactElement {
         variant="accent"
         icon={Download}
         label={t('update')}
-        onPress={() => void links.openUrl(storeUrl).catch(showError)}
+        onPress={() => openUrl(storeUrl)}
       />
     </BrandScreen>
   );

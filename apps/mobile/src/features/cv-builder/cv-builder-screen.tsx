@@ -13,6 +13,7 @@ import {
 } from '../../design-system';
 import { useServices } from '../../runtime/use-services';
 import { BuiltCvScreen } from './built-cv-screen';
+import { CvProgressCard } from './cv-progress-card';
 import { EducationSection } from './sections/education-section';
 import { ExperienceSection } from './sections/experience-section';
 import { LanguageSection } from './sections/language-section';
@@ -50,6 +51,7 @@ function CvForm({ draft }: { draft: CvDraft }): ReactElement {
 
   return (
     <FormScreen form={form} title={t(draft.isSaved ? 'edit' : 'create')} submitLabel={t('submit')}>
+      <CvProgressCard form={form} />
       {!draft.isSaved && <Text color="textSecondary">{t('intro')}</Text>}
       <FormTextField
         form={form}

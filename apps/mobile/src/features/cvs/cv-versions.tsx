@@ -36,7 +36,7 @@ export function CurrentCvCard({ cv: { file, uploadedAt } }: { cv: Cv }): ReactEl
         <Column gap={12} justify="space-between" isFlexible>
           <Column gap={4}>
             <StatusChip tone="accent" icon={Check} label={t('current')} />
-            <Text variant="bodyStrong" color="onBrand">
+            <Text variant="bodyStrong" color="onBrand" numberOfLines={1} ellipsizeMode="middle">
               {file.fileName}
             </Text>
             <Text variant="label" color="onBrandSecondary">
@@ -51,7 +51,7 @@ export function CurrentCvCard({ cv: { file, uploadedAt } }: { cv: Cv }): ReactEl
             isCompact
             icon={Eye}
             label={t('open')}
-            onPress={() => openFile(file)}
+            onPress={() => openFile(file, t('current'))}
           />
         </Column>
       </Row>

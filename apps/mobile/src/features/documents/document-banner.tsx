@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { openPath } from '../../navigation/worker-tabs';
-import { useCurrentTime } from './use-current-time';
+import { useCurrentTime } from '../../runtime/use-current-time';
 
 /** Reports the most urgent issue among the required documents. Renders nothing without one. */
 export function DocumentBanner({ rows }: { rows: DocumentRow[] }): ReactElement | null {

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconText, Section, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { QueueItemActions } from '../../offline/queue-item-actions';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { ACCEPTED_DOCUMENTS } from './accepted-documents';
 import { getDisplayState } from './display-state';
 import type { DocumentEntry } from './document-entries';
 import { DocumentListRow } from './document-list-row';
 import { DocumentVersionSection } from './document-version-section';
 import { RejectionBanner } from './rejection-banner';
-import { useCurrentTime } from './use-current-time';
 
 export function DocumentDetails({ entry }: { entry: DocumentEntry }): ReactElement {
   const { t } = useTranslation('documents');

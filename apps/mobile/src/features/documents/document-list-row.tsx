@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, Row, StatusChip, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { QueueStatusChip } from '../../offline/queue-status-chip';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { getDisplayState, STATE_STYLES } from './display-state';
 import type { DocumentEntry } from './document-entries';
 import { DOCUMENT_TYPE_OPTIONS } from './document-type-options';
-import { useCurrentTime } from './use-current-time';
 
 const EXPIRY_DATE_STYLES = { valid: 'monthYear', expiring: 'dayMonth', expired: 'date' } as const;
 

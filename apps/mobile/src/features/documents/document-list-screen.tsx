@@ -28,10 +28,10 @@ import {
 } from '../../design-system';
 import { useTabHeaderVariant } from '../../navigation/worker-tabs';
 import { useQueuedItems } from '../../offline/use-upload-queue';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { sortByUrgency } from './display-state';
 import { mergeQueuedDocuments, type DocumentEntry } from './document-entries';
 import { DocumentListRow } from './document-list-row';
-import { useCurrentTime } from './use-current-time';
 
 /** Below it, the title and the CV button's label do not fit on one line. */
 const MIN_CV_LABEL_WINDOW_WIDTH = 350;

@@ -9,13 +9,13 @@ import { useApiQuery } from '../../api';
 import { Button, ListSkeleton, QueryView, Screen, ScreenScrollView } from '../../design-system';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
 import { useQueuedItems } from '../../offline/use-upload-queue';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { ImportSourceSheet } from '../capture/import-source-sheet';
 import { usePageCapture } from '../capture/use-page-capture';
 import { getDisplayState } from './display-state';
 import { DocumentCapture } from './document-capture';
 import { DocumentDetails } from './document-details';
 import { isSameDocument, mergeQueuedDocuments, type DocumentEntry } from './document-entries';
-import { useCurrentTime } from './use-current-time';
 
 export function DocumentScreen(): ReactElement {
   const { t } = useTranslation(['documents', 'capture']);

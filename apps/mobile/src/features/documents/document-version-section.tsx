@@ -54,6 +54,9 @@ export function DocumentVersionSection({
       <ListCard>
         {version.files.map((file, index) => {
           const isImage = file.contentType.startsWith('image/');
+          const fileTitle = isImage
+            ? t('capture:pageNumber', { number: index + 1 })
+            : file.fileName;
           return (
             <ListRow
               key={file.id}
@@ -64,10 +67,10 @@ export function DocumentVersionSection({
                   <IconTile icon={FileText} tone="neutral" />
                 )
               }
-              title={isImage ? t('capture:pageNumber', { number: index + 1 }) : file.fileName}
+              title={fileTitle}
               subtitle={formatFileSize(file.sizeBytes)}
               actionIcon={Eye}
-              onPress={() => openFile(file)}
+              onPress={() => openFile(file, fileTitle)}
             />
           );
         })}

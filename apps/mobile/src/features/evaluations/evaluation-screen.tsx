@@ -9,8 +9,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useRequestId } from '../../api';
 import {
-  Banner,
+  Button,
   Column,
+  EmptyState,
   FormScreen,
   FormTextField,
   IconText,
@@ -25,6 +26,7 @@ import {
 import { useErrorTexts } from '../../i18n/use-error-texts';
 import { useFormats } from '../../i18n/use-formats';
 import { navigateBack } from '../../navigation/navigate-back';
+import { openPath } from '../../navigation/worker-tabs';
 import { AssignmentTile } from '../assignments/assignment-tile';
 import { useAssignment } from '../assignments/use-assignment';
 import { OverallScoreCard, ScoreRow } from './score-fields';
@@ -93,7 +95,13 @@ function ClosedEvaluation({ assignment }: { assignment: Assignment }): ReactElem
     <Screen title={t('title')} headerVariant="modal">
       <ScreenScrollView gap={16}>
         <AssignmentSummary assignment={assignment} />
-        <Banner tone="info" message={translateErrorCode(code)} />
+        <EmptyState
+          illustration="emptyMessages"
+          title={t(assignment.isEvaluated ? 'submittedTitle' : 'closedTitle')}
+          message={translateErrorCode(code)}
+        >
+          <Button label={t('seeAssignments')} onPress={() => openPath('/assignments')} />
+        </EmptyState>
       </ScreenScrollView>
     </Screen>
   );

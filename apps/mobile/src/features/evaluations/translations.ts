@@ -25,6 +25,9 @@ export const evaluationsTranslations = defineTranslations({
     comment: 'Commentaire (facultatif)',
     hint: 'Votre avis est transmis à votre agence. Une fois envoyé, il est définitif.',
     submit: 'Envoyer mon évaluation',
+    submittedTitle: 'Merci pour votre avis',
+    closedTitle: 'Évaluation indisponible',
+    seeAssignments: 'Voir mes missions',
     submitted: 'Merci ! Votre évaluation est envoyée.',
   },
   en: {
@@ -51,6 +54,9 @@ export const evaluationsTranslations = defineTranslations({
     comment: 'Comment (optional)',
     hint: 'Your evaluation goes to your branch. Once sent, it is final.',
     submit: 'Send my evaluation',
+    submittedTitle: 'Thank you for your feedback',
+    closedTitle: 'Evaluation unavailable',
+    seeAssignments: 'See my assignments',
     submitted: 'Thank you! Your evaluation was sent.',
   },
 });

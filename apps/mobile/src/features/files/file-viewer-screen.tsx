@@ -42,6 +42,12 @@ export function FileViewerScreen(): ReactElement {
     id,
     fileName = '',
     contentType = '',
-  } = useLocalSearchParams<{ id: string; fileName?: string; contentType?: string }>();
-  return <FileViewer file={{ id, fileName, contentType }} />;
+    title,
+  } = useLocalSearchParams<{
+    id: string;
+    fileName?: string;
+    contentType?: string;
+    title?: string;
+  }>();
+  return <FileViewer file={{ id, fileName, contentType }} title={title} />;
 }

@@ -7,7 +7,7 @@ import { canPreviewFile, useFileDownloader, type FileDescriptor } from './use-lo
 
 interface FileActions {
   /** Opens a PDF or an image in the viewer, and any other file in the share sheet. */
-  openFile: (file: FileDescriptor) => void;
+  openFile: (file: FileDescriptor, title?: string) => void;
   saveFile: (file: FileDescriptor) => void;
   shareFile: (file: FileDescriptor) => void;
 }
@@ -31,10 +31,10 @@ export function useFileActions(): FileActions {
       .catch(showError);
   }
 
-  function openFile(file: FileDescriptor): void {
+  function openFile(file: FileDescriptor, title = file.fileName): void {
     const { id, fileName, contentType } = file;
     if (canPreviewFile(file))
-      router.push({ pathname: '/files/[id]', params: { id, fileName, contentType } });
+      router.push({ pathname: '/files/[id]', params: { id, fileName, contentType, title } });
     else shareFile(file);
   }
 

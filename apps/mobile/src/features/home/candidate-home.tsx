@@ -7,7 +7,7 @@ import {
 import FileUser from 'lucide-react-native/icons/file-user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -21,8 +21,8 @@ import {
   TextLink,
 } from '../../design-system';
 import { openPath, TAB_ICONS } from '../../navigation/worker-tabs';
-import { useCurrentTime } from '../documents/use-current-time';
-import { OFFER_CAROUSEL_CARD_WIDTH, OfferCard } from '../offers/offer-card';
+import { useCurrentTime } from '../../runtime/use-current-time';
+import { OfferCard } from '../offers/offer-card';
 import { useOfferTexts } from '../offers/use-offer-texts';
 import { HomeBanners } from './home-banners';
 import { NavigationTiles } from './navigation-tiles';
@@ -30,6 +30,7 @@ import { useNextStep, type NextStep } from './use-next-step';
 
 const REQUIRED_COUNT = REQUIRED_DOCUMENT_TYPES.length;
 const CAROUSEL_GAP = 12;
+const MAX_CAROUSEL_CARD_WIDTH = 316;
 
 function NextStepCard({
   step,
@@ -68,6 +69,8 @@ function NextStepCard({
 
 function OfferCarousel({ offers }: { offers: RecommendedOffers['items'] }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
+  const { width } = useWindowDimensions();
+  const cardWidth = Math.min(MAX_CAROUSEL_CARD_WIDTH, width - 2 * SCREEN_MARGIN);
   return (
     <Section
       title={t('offersForYou')}
@@ -77,13 +80,15 @@ function OfferCarousel({ offers }: { offers: RecommendedOffers['items'] }): Reac
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={OFFER_CAROUSEL_CARD_WIDTH + CAROUSEL_GAP}
+        snapToInterval={cardWidth + CAROUSEL_GAP}
         decelerationRate="fast"
         style={{ marginHorizontal: -SCREEN_MARGIN }}
         contentContainerStyle={{ gap: CAROUSEL_GAP, paddingHorizontal: SCREEN_MARGIN }}
       >
         {offers.map((offer) => (
-          <OfferCard key={offer.id} offer={offer} variant="carousel" />
+          <Column key={offer.id} style={{ width: cardWidth }}>
+            <OfferCard offer={offer} variant="carousel" />
+          </Column>
         ))}
       </ScrollView>
     </Section>

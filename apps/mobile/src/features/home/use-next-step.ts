@@ -12,8 +12,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconComponent } from '../../design-system';
 import { useQueuedItems } from '../../offline/use-upload-queue';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { mergeQueuedDocuments } from '../documents/document-entries';
-import { useCurrentTime } from '../documents/use-current-time';
 
 export interface NextStep {
   title: string;

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Card, Icon, Row, Text } from '../../design-system';
+import { Card, Icon, Row, Text, useIsNarrowWindow } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 
 const MIN_CARD_WIDTH = 134;
@@ -20,10 +20,12 @@ interface MetricCardProps {
 
 function MetricCard({ label, value, caption, path, isAccent }: MetricCardProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const secondaryColor = isAccent ? 'onAccent' : 'textSecondary';
   return (
     <Card
       gap={0}
+      padding={isNarrow ? 12 : 16}
       fill={isAccent ? 'accent' : 'surface'}
       onPress={() => router.push(path)}
       style={{ flexGrow: 1, flexBasis: MIN_CARD_WIDTH * fontScale, paddingRight: 10 }}
@@ -32,7 +34,7 @@ function MetricCard({ label, value, caption, path, isAccent }: MetricCardProps):
         <Text variant="labelStrong" color={secondaryColor} isFlexible>
           {label}
         </Text>
-        <Icon icon={ChevronRight} color={secondaryColor} size={20} />
+        {!isNarrow && <Icon icon={ChevronRight} color={secondaryColor} size={20} />}
       </Row>
       <Text
         variant={width / fontScale >= 375 ? 'displayMedium' : 'titleLarge'}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CardSegment, Column, Section } from '../../design-system';
+import { Column, CardSegment, Section } from '../../design-system';
 
 /** A row of a virtualized list that is drawn as titled cards. */
 export interface SectionRow<Value> {
@@ -31,7 +31,7 @@ export function SectionRowFrame({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Column gap={8} style={{ paddingTop: sectionTitle ? 4 : 0, paddingBottom: isLast ? 12 : 0 }}>
+    <Column gap={8} style={{ paddingTop: sectionTitle ? 4 : 0, paddingBottom: isLast ? 8 : 0 }}>
       {!!sectionTitle && <Section title={sectionTitle} />}
       <CardSegment isFirst={!!sectionTitle} isLast={isLast}>
         {children}

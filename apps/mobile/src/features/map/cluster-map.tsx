@@ -3,7 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, useTheme } from '../../design-system';
+import { Column, MAX_CONTENT_WIDTH, SCREEN_MARGIN, useTheme } from '../../design-system';
 import { useIsOnline } from '../../offline/use-is-online';
 import { useServices } from '../../runtime/use-services';
 import type { Size } from '../../services/capture-services';
@@ -27,7 +27,7 @@ function useMapSize(): Size {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return {
-    width: Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH),
+    width: Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
     height: Math.round(height * MAP_HEIGHT_FRACTION),
   };
 }
@@ -78,9 +78,13 @@ export function ClusterMap(props: ClusterMapProps): ReactElement {
   const { MapView } = useServices();
   const isOnline = useIsOnline();
   // The keys discard the panned region when the kind of map changes.
-  return MapView && isOnline ? (
-    <MarkerLayer key="tiles" MapView={MapView} {...props} />
-  ) : (
-    <MarkerLayer key="schematic" MapView={SchematicMap} {...props} />
+  return (
+    <Column radius="heroCard" style={{ alignSelf: 'center', marginTop: 6, overflow: 'hidden' }}>
+      {MapView && isOnline ? (
+        <MarkerLayer key="tiles" MapView={MapView} {...props} />
+      ) : (
+        <MarkerLayer key="schematic" MapView={SchematicMap} {...props} />
+      )}
+    </Column>
   );
 }

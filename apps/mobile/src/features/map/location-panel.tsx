@@ -9,8 +9,8 @@ import { useApiListQuery } from '../../api';
 import {
   Banner,
   Column,
-  Divider,
   IconTile,
+  CardSegment,
   ListRow,
   QueryList,
   SCREEN_CONTENT_STYLE,
@@ -110,7 +110,7 @@ export function LocationPanel({
   const refreshControl = useRefreshControl(onRefresh);
   const selection: Cluster<MapLocation> | undefined = commune ? [commune] : cluster;
   // The nearest branch leads the list; the others must not push the offers out of sight.
-  const allLocations = [...branches.slice(0, 1), ...communes, ...branches.slice(1)];
+  const locations = cluster ?? [...branches.slice(0, 1), ...communes, ...branches.slice(1)];
   return (
     <>
       <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 6 }}>
@@ -133,10 +133,13 @@ export function LocationPanel({
       ) : (
         <FlashList
           key={cluster?.[0].id}
-          data={cluster ?? allLocations}
+          data={locations}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <LocationRow location={item} onPress={() => onSelect(item)} />}
-          ItemSeparatorComponent={Divider}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === locations.length - 1}>
+              <LocationRow location={item} onPress={() => onSelect(item)} />
+            </CardSegment>
+          )}
           refreshControl={refreshControl}
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />

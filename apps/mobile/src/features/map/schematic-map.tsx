@@ -89,6 +89,6 @@ export function SchematicMap({ size, region, origin, markers }: MapViewProps): R
 }
 
 const styles = StyleSheet.create({
-  compass: { position: 'absolute', top: 10, right: 12 },
-  legend: { position: 'absolute', bottom: 6, left: 12 },
+  compass: { position: 'absolute', top: 12, right: 16 },
+  legend: { position: 'absolute', bottom: 8, left: 16 },
 });

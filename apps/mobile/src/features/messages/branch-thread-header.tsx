@@ -5,18 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../api';
-import {
-  Column,
-  HeaderBar,
-  IconButton,
-  LogoTile,
-  Row,
-  Text,
-  Touchable,
-  useToasts,
-} from '../../design-system';
-import { useCurrentUser, useServices } from '../../runtime/use-services';
+import { Column, HeaderBar, IconButton, LogoTile, Row, Text, Touchable } from '../../design-system';
+import { useCurrentUser } from '../../runtime/use-services';
 import { useOpeningStatus } from '../branches/use-opening-status';
+import { useLinkActions } from '../links/use-link-actions';
 
 function OpeningStatus({ branch }: { branch: Branch }): ReactElement {
   const { isOpen, label } = useOpeningStatus(branch);
@@ -36,8 +28,7 @@ function OpeningStatus({ branch }: { branch: Branch }): ReactElement {
 
 export function BranchThreadHeader(): ReactElement {
   const { t } = useTranslation('branches');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { callPhone } = useLinkActions();
   const { branchId, branchName } = useCurrentUser();
   const { data: branch } = useApiQuery('getBranch', { params: { id: branchId } });
 
@@ -58,11 +49,7 @@ export function BranchThreadHeader(): ReactElement {
         </Row>
       </Touchable>
       {branch && (
-        <IconButton
-          icon={Phone}
-          label={t('call')}
-          onPress={() => void links.openUrl(`tel:${branch.phone}`).catch(showError)}
-        />
+        <IconButton icon={Phone} label={t('call')} onPress={() => callPhone(branch.phone)} />
       )}
     </HeaderBar>
   );

@@ -10,6 +10,8 @@ import {
   QueryFallback,
   Screen,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
   StaleDataNotice,
   type ListQueryState,
   type ScreenProps,
@@ -25,6 +27,20 @@ interface ThreadScreenProps extends Omit<ScreenProps, 'children' | 'footer'> {
   queueItems: QueueItem<{ text?: string }>[];
   emptyState: ReactElement;
   composer: ReactElement;
+}
+
+function ThreadSkeleton(): ReactElement {
+  return (
+    <Column isFlexible justify="flex-end">
+      <Skeleton>
+        <SkeletonBlock width="75%" height={90} radius="card" />
+        <Column align="flex-end">
+          <SkeletonBlock width="65%" height={68} radius="card" />
+        </Column>
+        <SkeletonBlock width="55%" height={46} radius="card" />
+      </Skeleton>
+    </Column>
+  );
 }
 
 /** One thread, as its worker or as staff see it. */
@@ -59,8 +75,12 @@ export function ThreadScreen({
             {rows.length > 0 ? (
               <MessageList rows={rows} query={query} />
             ) : (
-              <ScreenScrollView>
-                {query.data ? emptyState : <QueryFallback query={query} />}
+              <ScreenScrollView onRefresh={query.refetch}>
+                {query.data ? (
+                  emptyState
+                ) : (
+                  <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
+                )}
               </ScreenScrollView>
             )}
           </Column>

@@ -16,10 +16,9 @@ import {
   ScreenScrollView,
   Section,
   StaleDataNotice,
-  useToasts,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
-import { useServices } from '../../runtime/use-services';
+import { useLinkActions } from '../links/use-link-actions';
 import { AssignmentMonthCard } from './assignment-month-card';
 import { MonthHero } from './month-hero';
 
@@ -27,8 +26,6 @@ const FRANCE_TRAVAIL_URL = 'https://www.francetravail.fr';
 
 function MonthDetails({ summary: { assignments } }: { summary: MonthlySummary }): ReactElement {
   const { t } = useTranslation('monthlySummary');
-  const { links } = useServices();
-  const { showError } = useToasts();
   if (assignments.length === 0) {
     return (
       <EmptyState illustration="emptyPayslips" title={t('emptyTitle')} message={t('emptyMessage')}>
@@ -44,12 +41,6 @@ function MonthDetails({ summary: { assignments } }: { summary: MonthlySummary })
           <AssignmentMonthCard key={assignment.id} assignment={assignment} />
         ))}
       </Section>
-      <Button
-        variant="tonal"
-        icon={ExternalLink}
-        label={t('openFranceTravail')}
-        onPress={() => void links.openUrl(FRANCE_TRAVAIL_URL).catch(showError)}
-      />
     </>
   );
 }
@@ -59,8 +50,16 @@ export function MonthlySummaryScreen(): ReactElement {
   const [period, setPeriod] = useState(getDeclarationPeriod(useFormats().today));
   const summaryQuery = useApiQuery('getMonthlySummary', { params: { period } });
   const summary = getVisibleData(summaryQuery);
+  const { openUrl } = useLinkActions();
+  const footer = !!summary?.assignments.length && (
+    <Button
+      icon={ExternalLink}
+      label={t('openFranceTravail')}
+      onPress={() => openUrl(FRANCE_TRAVAIL_URL)}
+    />
+  );
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <Screen title={t('title')} subtitle={t('subtitle')} footer={footer}>
       <StaleDataNotice query={summaryQuery} />
       <ScreenScrollView onRefresh={summaryQuery.refetch}>
         <MonthHero period={period} onChangePeriod={setPeriod} summary={summary} />

@@ -24,13 +24,12 @@ import { SaveOfferButton } from '../saved-offers/save-offer-button';
 import { OfferHeading } from './offer-heading';
 import { useOfferTexts } from './use-offer-texts';
 
-export const OFFER_CAROUSEL_CARD_WIDTH = 316;
 const NEW_OFFER_AGE_HOURS = 48;
 
 interface OfferCardProps {
   /** A search result has no `status`: it is open. */
   offer: OfferSummary & { status?: OfferStatus };
-  /** `carousel` has a fixed width and shows its facts as chips. */
+  /** `carousel` fills its parent's height and shows its facts as chips. */
   variant?: 'list' | 'carousel';
 }
 
@@ -94,7 +93,7 @@ function OfferLink({ offer, variant }: OfferCardProps): ReactElement {
 // A pressable card cannot contain another control, so the heart is a sibling drawn over it.
 export const OfferCard = memo(function OfferCard(props: OfferCardProps): ReactElement {
   return (
-    <View>
+    <View style={props.variant === 'carousel' && styles.carousel}>
       <OfferLink {...props} />
       <View style={styles.saveButton}>
         <SaveOfferButton offerId={props.offer.id} variant="text" />
@@ -128,6 +127,6 @@ export function OfferListSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingRight: 32 },
   saveButton: { position: 'absolute', top: 6, right: 4 },
-  carousel: { width: OFFER_CAROUSEL_CARD_WIDTH, flexGrow: 1, justifyContent: 'space-between' },
+  carousel: { flexGrow: 1, justifyContent: 'space-between' },
   facts: { columnGap: 16, rowGap: 4 },
 });

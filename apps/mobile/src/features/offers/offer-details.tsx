@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Banner,
@@ -14,13 +13,13 @@ import {
   Row,
   Section,
   Text,
+  useIsNarrowWindow,
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { SectorTile } from './sectors/sector-tile';
 import { useOfferTexts } from './use-offer-texts';
 
 const MAX_LARGE_TITLE_LENGTH = 36;
-const MIN_LARGE_TYPE_WINDOW_WIDTH = 360;
 
 function TermsCard({ offer, isNarrow }: { offer: OfferContent; isNarrow: boolean }): ReactElement {
   const { t } = useTranslation('offers');
@@ -67,8 +66,7 @@ export function OfferDetails({
   subtitle: string;
 }): ReactElement {
   const { t } = useTranslation('offers', { keyPrefix: 'detail' });
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LARGE_TYPE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const hasLargeTitle = !isNarrow && offer.title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <>

@@ -23,8 +23,8 @@ import { ApplicationSentScreen } from '../applications/application-sent-screen';
 import { ApplyActions } from '../applications/apply-actions';
 import { useOpeningStatus } from '../branches/use-opening-status';
 import { SaveOfferButton } from '../saved-offers/save-offer-button';
+import { formatWorkplace } from './format-workplace';
 import { OfferDetails } from './offer-details';
-import { formatWorkplace } from './use-offer-texts';
 
 function OfferSkeleton(): ReactElement {
   return (

@@ -12,14 +12,6 @@ interface OfferTexts {
   getCountValues: (offerCount: number) => { count: number; countText: string };
 }
 
-/** `Logivane · Saint-Priest` */
-export function formatWorkplace({
-  clientName,
-  city,
-}: Pick<OfferTerms, 'clientName' | 'city'>): string {
-  return clientName ? `${clientName} · ${city}` : city;
-}
-
 export function useOfferTexts(): OfferTexts {
   const { t } = useTranslation('offers');
   const { locale, today, formatDate, formatMoney, formatNumber } = useFormats();

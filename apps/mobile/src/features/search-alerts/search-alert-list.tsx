@@ -1,5 +1,7 @@
 import { MAX_SEARCH_ALERT_COUNT, type SearchAlert } from '@relais/contracts';
 import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +11,16 @@ import { useApiMutation, useApiQuery } from '../../api';
 import {
   Button,
   Card,
+  Column,
   ConfirmationSheet,
+  Divider,
   EmptyState,
+  Icon,
   IconButton,
   IconText,
   QueryList,
+  Row,
+  Text,
 } from '../../design-system';
 import { openPath } from '../../navigation/worker-tabs';
 import { AlertSummary, useAlertName } from './alert-summary';
@@ -31,8 +38,17 @@ function SearchAlertCard({
   const name = useAlertName(search.keyword);
   return (
     <View>
-      <Card onPress={() => router.push(`/search-alerts/${alert.id}`)} style={styles.card}>
-        <AlertSummary {...search} />
+      <Card onPress={() => router.push(`/search-alerts/${alert.id}`)}>
+        <Column gap={12} style={styles.summary}>
+          <AlertSummary {...search} />
+        </Column>
+        <Divider />
+        <Row>
+          <Text variant="bodyStrong" color="brandText" isFlexible>
+            {t('seeOffers')}
+          </Text>
+          <Icon icon={ArrowRight} color="brandText" />
+        </Row>
       </Card>
       <View style={styles.deleteButton}>
         <IconButton
@@ -57,12 +73,20 @@ export function SearchAlertList(): ReactElement {
         query={alertsQuery}
         renderItem={({ item }) => <SearchAlertCard alert={item} onDelete={setAlertIdToDelete} />}
         footer={
-          <IconText
-            text={t('usage', {
-              alertCount: alertsQuery.data?.items.length,
-              limit: MAX_SEARCH_ALERT_COUNT,
-            })}
-          />
+          <>
+            <Button
+              variant="tonal"
+              icon={Search}
+              label={t('search')}
+              onPress={() => openPath('/offers')}
+            />
+            <IconText
+              text={t('usage', {
+                alertCount: alertsQuery.data?.items.length,
+                limit: MAX_SEARCH_ALERT_COUNT,
+              })}
+            />
+          </>
         }
         emptyState={
           <EmptyState
@@ -89,6 +113,6 @@ export function SearchAlertList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: 56 },
+  summary: { paddingRight: 36 },
   deleteButton: { position: 'absolute', top: 17, right: 6 },
 });

@@ -4,6 +4,7 @@ export const searchAlertsTranslations = defineTranslations({
   fr: {
     title: 'Mon alerte',
     allOffers: 'Tous les métiers',
+    seeOffers: 'Voir les offres',
     createShort: 'M’alerter',
     create: 'Créer une alerte',
     createMessage:
@@ -12,7 +13,7 @@ export const searchAlertsTranslations = defineTranslations({
     createConfirm: 'Activer l’alerte',
     created: 'Alerte activée. Retrouvez-la dans « Favoris et alertes ».',
     usage:
-      '{{alertCount}} sur {{limit}} possibles. Chaque alerte vous prévient une fois par jour au plus.',
+      'Alertes actives : {{alertCount}} sur {{limit}}. Chacune vous prévient une fois par jour au plus.',
     deleteLabel: 'Supprimer l’alerte « {{name}} »',
     deleteTitle: 'Supprimer cette alerte ?',
     deleteMessage: 'Vous ne recevrez plus de notification pour cette recherche.',
@@ -25,6 +26,7 @@ export const searchAlertsTranslations = defineTranslations({
   en: {
     title: 'My alert',
     allOffers: 'All jobs',
+    seeOffers: 'See the offers',
     createShort: 'Alert me',
     create: 'Create an alert',
     createMessage: 'We will tell you about new offers for this search, once a day at most.',

@@ -49,6 +49,12 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
   const { formatDuration } = useFormats();
   const { formatShiftDetails } = useAssignmentFormats();
   const { status, queueItem } = timeEntry;
+  const statusChip = queueItem ? (
+    <QueueStatusChip item={queueItem} />
+  ) : (
+    <TimeEntryStatusChip status={status} />
+  );
+  const isStatusBelow = !!queueItem || !!action;
   return (
     <Column>
       <DayRow
@@ -56,7 +62,7 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
         title={formatShiftTimes(timeEntry)}
         subtitle={formatShiftDetails(timeEntry)}
         action={action}
-        status={queueItem && <QueueStatusChip item={queueItem} />}
+        status={isStatusBelow && statusChip}
         onPress={onPress}
         trailing={
           <Column align="flex-end">
@@ -66,7 +72,7 @@ export function TimeEntryRow({ timeEntry, action, onPress }: TimeEntryRowProps):
             >
               {formatDuration(timeEntry.workedMinutes)}
             </Text>
-            {!queueItem && <TimeEntryStatusChip status={status} />}
+            {!isStatusBelow && statusChip}
           </Column>
         }
       />

@@ -9,7 +9,15 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, HeroCard, PeriodStepper, ProgressBar, Row, Text } from '../../design-system';
+import {
+  Column,
+  HeroCard,
+  PeriodStepper,
+  ProgressBar,
+  Row,
+  Text,
+  useIsNarrowWindow,
+} from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { useAssignmentFormats } from '../assignments/use-assignment-formats';
 import type { WeekNavigation } from './use-week-navigation';
@@ -18,6 +26,7 @@ function WeekTotals({ timesheet }: { timesheet: Timesheet }): ReactElement {
   const { t } = useTranslation('timeEntries');
   const { formatDuration, formatMoney } = useFormats();
   const { formatHourlyRate } = useAssignmentFormats();
+  const isNarrow = useIsNarrowWindow();
   const { workedMinutes, plannedMinutes, timeEntries } = timesheet;
   const payLines = groupPayLines(timeEntries.filter(isCountedTimeEntry));
   const singleRateCents = payLines.length === 1 ? payLines[0]?.hourlyRateCents : undefined;
@@ -25,7 +34,7 @@ function WeekTotals({ timesheet }: { timesheet: Timesheet }): ReactElement {
     <>
       <Row gap={8} justify="space-between" align="flex-end" isWrapping>
         <Column accessible>
-          <Text variant="displayLarge" color="accent">
+          <Text variant={isNarrow ? 'titleLarge' : 'displayLarge'} color="accent">
             {formatDuration(workedMinutes)}
           </Text>
           <Text variant="label" color="onBrandSecondary">

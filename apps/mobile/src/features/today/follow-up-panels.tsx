@@ -23,7 +23,7 @@ import {
 } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { openStaffSection } from '../../navigation/staff/staff-sections';
-import { useCurrentTime } from '../documents/use-current-time';
+import { useCurrentTime } from '../../runtime/use-current-time';
 import { TodayPanel } from './today-panel';
 
 export function ReadyCandidatesPanel({

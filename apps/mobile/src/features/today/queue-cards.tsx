@@ -7,7 +7,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, IconTile, Row, Text } from '../../design-system';
 import { useFormats } from '../../i18n/use-formats';
 import { openStaffSection, STAFF_SECTIONS } from '../../navigation/staff/staff-sections';
-import { useCurrentTime } from '../documents/use-current-time';
+import { useCurrentTime } from '../../runtime/use-current-time';
 
 const MIN_CARD_WIDTH = 134;
 const QUEUE_SECTIONS = STAFF_SECTIONS.filter((section) => section.group === 'queues').filter(

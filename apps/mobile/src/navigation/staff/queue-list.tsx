@@ -1,73 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRoute } from 'expo-router';
+import { usePreventRemoveContext } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
 
 import {
-  Column,
+  DiscardChangesSheet,
   QueryList,
-  RADII,
-  Row,
-  Text,
-  Touchable,
-  useTheme,
+  QueryRowList,
   type QueryListProps,
 } from '../../design-system';
+import { QueueRow, type QueueRowContent } from './queue-row';
 import type { DetailSelection } from './staff-split-screen';
+import { useStaffLayout } from './use-staff-layout';
 
-export interface QueueRowContent {
-  /** An Avatar or an IconTile. */
-  leading: ReactNode;
-  title: string;
-  subtitle: string;
-  /** A time or an amount, at the end of the title line. */
-  meta?: string;
-  isMetaUrgent?: boolean;
-  /** A StatusChip under the subtitle. */
-  status?: ReactNode;
-}
-
-function QueueRow({
-  leading,
-  title,
-  subtitle,
-  meta,
-  isMetaUrgent,
-  status,
-  isSelected,
-  onPress,
-}: QueueRowContent & { isSelected: boolean; onPress: () => void }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Touchable
-      accessibilityState={{ selected: isSelected }}
-      onPress={onPress}
-      style={[
-        styles.row,
-        isSelected && { borderColor: colors.brandText, backgroundColor: colors.surface },
-      ]}
-    >
-      {leading}
-      <Column gap={2} isFlexible>
-        <Row gap={8}>
-          <Text variant="bodyStrong" numberOfLines={2} isFlexible>
-            {title}
-          </Text>
-          {!!meta && (
-            <Text
-              variant={isMetaUrgent ? 'captionStrong' : 'caption'}
-              color={isMetaUrgent ? 'warning' : 'textSecondary'}
-            >
-              {meta}
-            </Text>
-          )}
-        </Row>
-        <Text variant="label" color="textSecondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
-        {status}
-      </Column>
-    </Touchable>
-  );
-}
+const PANE_LIST_STYLE = { paddingHorizontal: 12, paddingTop: 6 };
 
 interface QueueListProps<Item> extends Pick<
   QueryListProps<Item>,
@@ -77,39 +22,46 @@ interface QueueListProps<Item> extends Pick<
   describeItem: (item: Item) => QueueRowContent;
 }
 
-/** The list of a StaffSplitScreen. */
+/** The list of a StaffSplitScreen: selectable rows beside a detail pane, or else a card of links. */
 export function QueueList<Item extends { id: string }>({
   selection,
   describeItem,
   ...listProps
 }: QueueListProps<Item>): ReactElement {
-  return (
-    <QueryList
-      {...listProps}
-      extraData={selection.selectedId}
-      ItemSeparatorComponent={null}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) => (
-        <QueueRow
-          {...describeItem(item)}
-          isSelected={item.id === selection.selectedId}
-          onPress={() => selection.selectItem(item.id)}
-        />
-      )}
+  const { hasDetailPane } = useStaffLayout();
+  // An UnsavedChangesGuard in the pane marks the route; another selection would discard its input.
+  const hasUnsavedChanges =
+    usePreventRemoveContext().preventedRoutes[useRoute().key]?.preventRemove;
+  const [pendingId, setPendingId] = useState<string>();
+
+  function selectItem(id: string): void {
+    if (hasUnsavedChanges && id !== selection.selectedId) setPendingId(id);
+    else selection.selectItem(id);
+  }
+
+  const renderRow = (item: Item): ReactElement => (
+    <QueueRow
+      {...describeItem(item)}
+      isSelected={item.id === selection.selectedId}
+      onPress={() => selectItem(item.id)}
     />
   );
-}
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: 12, paddingTop: 6 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 86,
-    padding: 10,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADII.card,
-  },
-});
+  if (!hasDetailPane) return <QueryRowList {...listProps} renderRow={renderRow} />;
+  return (
+    <>
+      <QueryList
+        {...listProps}
+        extraData={selection.selectedId}
+        ItemSeparatorComponent={null}
+        contentContainerStyle={PANE_LIST_STYLE}
+        renderItem={({ item }) => renderRow(item)}
+      />
+      <DiscardChangesSheet
+        isOpen={pendingId !== undefined}
+        onConfirm={() => pendingId && selection.selectItem(pendingId)}
+        onClose={() => setPendingId(undefined)}
+      />
+    </>
+  );
+}

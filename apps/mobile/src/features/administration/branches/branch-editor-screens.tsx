@@ -72,8 +72,10 @@ function BranchForm({
         label={t('branches.name')}
         nextName="address"
       />
-      <FormTextField form={form} name="address" label={t('branches.address')} />
-      <CommuneField {...useFormField(form, 'communeCode')} initialName={city} />
+      <FieldRow minWidths={[220, 220]}>
+        <FormTextField form={form} name="address" label={t('branches.address')} />
+        <CommuneField {...useFormField(form, 'communeCode')} initialName={city} />
+      </FieldRow>
       <FieldRow minWidths={[220, 220]}>
         <FormTextField
           form={form}

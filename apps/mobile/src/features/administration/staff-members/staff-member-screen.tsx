@@ -1,17 +1,23 @@
-import { formatFullName } from '@relais/contracts';
+import { capitalizeText, formatFullName } from '@relais/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../../api';
 import {
-  Card,
-  DetailRow,
   IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
   QueryGate,
   Screen,
   ScreenScrollView,
+  StaleDataNotice,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { AuditLinksSection } from '../../audit/audit-links-section';
@@ -22,11 +28,10 @@ import { StaffMemberChips } from './staff-member-chips';
 export function StaffMemberDetail({ id, headerVariant }: AdministrationDetailProps): ReactElement {
   const { t } = useTranslation(['administration', 'auth']);
   const { formatDayAndTime } = useFormats();
+  const staffMemberQuery = useApiQuery('getStaffMember', { params: { id } });
+
   return (
-    <QueryGate
-      query={useApiQuery('getStaffMember', { params: { id } })}
-      headerVariant={headerVariant}
-    >
+    <QueryGate query={staffMemberQuery} headerVariant={headerVariant}>
       {(staffMember) => (
         <Screen
           headerVariant={headerVariant}
@@ -39,25 +44,33 @@ export function StaffMemberDetail({ id, headerVariant }: AdministrationDetailPro
             />
           }
         >
-          <ScreenScrollView>
-            <Card>
-              <StaffMemberChips staffMember={staffMember} />
-              <DetailRow label={t('auth:fields.email')} value={staffMember.email} />
-              <DetailRow
-                label={t('tabs.branches')}
-                value={staffMember.staffBranches.map(({ name }) => name).join(', ')}
+          <StaleDataNotice query={staffMemberQuery} />
+          <ScreenScrollView onRefresh={staffMemberQuery.refetch}>
+            <StaffMemberChips staffMember={staffMember} />
+            <ListCard>
+              <ListRow
+                leading={<IconTile icon={Mail} size="small" />}
+                title={t('auth:fields.email')}
+                subtitle={staffMember.email}
               />
-              <DetailRow
-                label={t('staff.totp')}
-                value={t(staffMember.hasTotp ? 'staff.totpOn' : 'staff.totpOff')}
+              <ListRow
+                leading={<IconTile icon={Store} size="small" />}
+                title={t('tabs.branches')}
+                subtitle={staffMember.staffBranches.map(({ name }) => name).join(', ')}
+              />
+              <ListRow
+                leading={<IconTile icon={KeyRound} size="small" />}
+                title={t('staff.totp')}
+                subtitle={t(staffMember.hasTotp ? 'staff.totpOn' : 'staff.totpOff')}
               />
               {staffMember.status !== 'invited' && (
-                <DetailRow
-                  label={t('staff.lastActive')}
-                  value={formatDayAndTime(staffMember.lastActiveAt)}
+                <ListRow
+                  leading={<IconTile icon={Clock} size="small" />}
+                  title={t('staff.lastActive')}
+                  subtitle={capitalizeText(formatDayAndTime(staffMember.lastActiveAt))}
                 />
               )}
-            </Card>
+            </ListCard>
             <AuditLinksSection userId={id} isStaff />
             <StaffAccessSection staffMember={staffMember} />
           </ScreenScrollView>

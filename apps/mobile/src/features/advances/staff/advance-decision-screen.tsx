@@ -1,10 +1,4 @@
-import {
-  formatFullName,
-  listSubmittedTimeEntryIds,
-  OPEN_ADVANCE_STATUSES,
-  type AdvanceReview,
-} from '@relais/contracts';
-import Check from 'lucide-react-native/icons/check';
+import { formatFullName, OPEN_ADVANCE_STATUSES, type AdvanceReview } from '@relais/contracts';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -20,8 +14,9 @@ import {
   type ScreenProps,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
-import { PersonLinkButton } from '../../assignments/staff/person-link-button';
+import { PersonLinkButton } from '../../people/staff/person-link-button';
 import { RefusalSheet } from '../../time-entries/staff/refusal-sheet';
+import { useAdvanceApproval } from './use-advance-approval';
 
 /** The header and the decisions around an advance's review. */
 export function AdvanceDecisionScreen({
@@ -32,19 +27,15 @@ export function AdvanceDecisionScreen({
   const { t } = useTranslation('advancesStaff');
   const { formatWholeEuros } = useFormats();
   const [openSheet, setOpenSheet] = useState<'refusal' | 'payment' | null>(null);
-  const approval = useApiMutation('approveAdvance');
+  const approval = useAdvanceApproval(review);
   const refusal = useApiMutation('refuseAdvance');
   const payment = useApiMutation('markAdvancePaid');
   const { status, amountCents, user } = review;
   const params = { id: review.id };
   const amount = formatWholeEuros(amountCents);
   const name = formatFullName(user);
-  const timeEntryIds =
-    amountCents > review.approvableCents
-      ? listSubmittedTimeEntryIds(review.timesheet.timeEntries)
-      : [];
 
-  const footer = (OPEN_ADVANCE_STATUSES.includes(status) || approval.isError) && (
+  const footer = (OPEN_ADVANCE_STATUSES.includes(status) || approval.error) && (
     <>
       <ErrorBanner error={approval.error} />
       {status === 'requested' && (
@@ -56,14 +47,7 @@ export function AdvanceDecisionScreen({
             label={t('refuse')}
             onPress={() => setOpenSheet('refusal')}
           />
-          <Button
-            isFlexible
-            icon={Check}
-            label={timeEntryIds.length > 0 ? t('approveWithHours') : t('approve', { amount })}
-            isDisabled={amountCents > review.calculation.eligibleMaxCents}
-            isLoading={approval.isPending}
-            onPress={() => approval.mutate({ params, body: { timeEntryIds } })}
-          />
+          <Button isFlexible {...approval.buttonProps} />
         </Row>
       )}
       {status === 'approved' && (

@@ -4,40 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../../api';
-import { Banner, QueryGate, QueryView, Section } from '../../../design-system';
-import { useFormats } from '../../../i18n/use-formats';
-import { LimitWarnings } from '../../time-entries/limit-warnings';
-import { StaffTimeEntryList } from '../../time-entries/staff/staff-time-entry-list';
+import { Banner, QueryGate, QueryView } from '../../../design-system';
 import { AdvanceDatesCard, AdvanceProgressCard } from '../advance-cards';
 import { CalculationCard } from '../calculation-card';
+import { CoverageBanner, WeekHoursSection } from './advance-coverage';
 import { AdvanceDecisionScreen } from './advance-decision-screen';
 import { ExcessBanner } from './excess-banner';
 
-function CoverageBanner({ review }: { review: AdvanceReview }): ReactElement {
-  const { t } = useTranslation('advancesStaff');
-  const { formatWholeEuros } = useFormats();
-  const { amountCents, approvableCents } = review;
-  const { eligibleMaxCents } = review.calculation;
-  if (amountCents <= approvableCents) return <Banner tone="success" message={t('covered')} />;
-  if (amountCents <= eligibleMaxCents)
-    return (
-      <Banner
-        tone="info"
-        message={t('needsHours', { amount: formatWholeEuros(approvableCents) })}
-      />
-    );
-  return (
-    <Banner
-      tone="danger"
-      message={t('notCovered', { amount: formatWholeEuros(eligibleMaxCents) })}
-    />
-  );
-}
-
 function ReviewContent({ review }: { review: AdvanceReview }): ReactElement {
   const { t } = useTranslation(['advancesStaff', 'advances']);
-  const { formatDuration } = useFormats();
-  const { status, timesheet, refuseReason: reason } = review;
+  const { status, refuseReason: reason } = review;
   return (
     <>
       <AdvanceProgressCard advance={review} />
@@ -47,10 +23,7 @@ function ReviewContent({ review }: { review: AdvanceReview }): ReactElement {
       )}
       <ExcessBanner excessCents={review.excessCents} />
       <AdvanceDatesCard advance={review} />
-      <Section title={t('hours')} accessory={formatDuration(timesheet.workedMinutes)}>
-        <LimitWarnings timeEntries={timesheet.timeEntries} />
-        <StaffTimeEntryList timesheet={timesheet} />
-      </Section>
+      <WeekHoursSection review={review} />
       <CalculationCard
         title={t('calculation')}
         maximumLabel={t('maximum')}

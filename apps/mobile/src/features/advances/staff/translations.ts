@@ -14,6 +14,7 @@ export const advancesStaffTranslations = defineTranslations({
     calculation: 'Calcul sur les heures saisies',
     maximum: 'Maximum',
     covered: 'Les heures validées couvrent ce montant.',
+    needsFirstHours: 'Validez les heures de la semaine pour accorder cet acompte.',
     needsHours:
       'Les heures déjà validées permettent {{amount}}. Validez les autres pour accorder cet acompte.',
     notCovered:
@@ -21,6 +22,7 @@ export const advancesStaffTranslations = defineTranslations({
     excess: 'Trop-perçu de {{amount}}',
     excessMessage: 'Les heures ont été réduites après l’accord. À régulariser sur la paie.',
     approve: 'Accorder {{amount}}',
+    approveShort: 'Accorder',
     approveWithHours: 'Valider les heures et accorder',
     refuse: 'Refuser',
     refuseTitle: 'Refuser l’acompte',
@@ -43,6 +45,7 @@ export const advancesStaffTranslations = defineTranslations({
     calculation: 'Calculation on entered hours',
     maximum: 'Maximum',
     covered: 'The approved hours cover this amount.',
+    needsFirstHours: 'Approve the week’s hours to grant this advance.',
     needsHours:
       'The hours approved so far allow {{amount}}. Approve the others to grant this advance.',
     notCovered:
@@ -50,6 +53,7 @@ export const advancesStaffTranslations = defineTranslations({
     excess: 'Excess of {{amount}}',
     excessMessage: 'The hours were reduced after the approval. Settle it in payroll.',
     approve: 'Approve {{amount}}',
+    approveShort: 'Approve',
     approveWithHours: 'Approve hours and advance',
     refuse: 'Refuse',
     refuseTitle: 'Refuse the advance',

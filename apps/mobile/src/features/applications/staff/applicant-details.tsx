@@ -14,10 +14,9 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Column, IconText, Section, TextLink, useToasts } from '../../../design-system';
-import { useServices } from '../../../runtime/use-services';
+import { Banner, Column, IconText, Section, TextLink } from '../../../design-system';
+import { useLinkActions } from '../../links/use-link-actions';
 import { useAvailabilityText } from '../../profile/availability-row';
-import { buildMailtoUrl } from '../../people/staff/build-mailto-url';
 import { ApplicationMessage, ApplicationTimeline } from '../application-timeline';
 import { useInterviewTime } from '../use-interview-time';
 
@@ -34,10 +33,9 @@ function InterviewBanner({ interview }: { interview: Interview }): ReactElement 
 
 function ContactSection({ applicant }: Pick<StaffApplication, 'applicant'>): ReactElement {
   const { t } = useTranslation('applicationsStaff');
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { callPhone, composeEmail } = useLinkActions();
   const { id, phone, email, isManaged, branchName } = applicant;
-  const openUrl = (url: string): void => void links.openUrl(url).catch(showError);
+
   return (
     <Section
       isCompact
@@ -53,11 +51,11 @@ function ContactSection({ applicant }: Pick<StaffApplication, 'applicant'>): Rea
           <TextLink
             icon={Phone}
             label={formatPhoneNumber(phone)}
-            onPress={() => openUrl(`tel:${phone}`)}
+            onPress={() => callPhone(phone)}
           />
         )}
         {email !== null && (
-          <TextLink icon={Mail} label={email} onPress={() => openUrl(buildMailtoUrl(email))} />
+          <TextLink icon={Mail} label={email} onPress={() => composeEmail(email)} />
         )}
       </Column>
       {!isManaged && <IconText text={t('otherBranch', { branchName })} />}

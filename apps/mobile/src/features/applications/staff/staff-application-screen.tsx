@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { useApiQuery } from '../../../api';
 import {
+  Card,
   Column,
   IconButton,
   ListCard,
@@ -21,8 +22,8 @@ import {
 import { FilePreview } from '../../files/file-preview';
 import { useFileActions } from '../../files/use-file-actions';
 import { canPreviewFile } from '../../files/use-local-file';
+import { formatWorkplace } from '../../offers/format-workplace';
 import { SectorTile } from '../../offers/sectors/sector-tile';
-import { formatWorkplace } from '../../offers/use-offer-texts';
 import { ApplicationStatusChip } from '../application-status-chip';
 import { SentCvCard } from '../sent-cv-card';
 import { ApplicantDetails } from './applicant-details';
@@ -95,7 +96,9 @@ export function StaffApplicationDetail({ id, isPane }: StaffApplicationDetailPro
             <ScreenScrollView onRefresh={applicationQuery.refetch}>
               <OfferLink offer={application.offer} />
               <SentCvCard file={application.cvFile} />
-              <ApplicantDetails application={application} />
+              <Card>
+                <ApplicantDetails application={application} />
+              </Card>
             </ScreenScrollView>
           )}
         </Screen>

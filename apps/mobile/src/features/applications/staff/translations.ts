@@ -22,7 +22,7 @@ export const applicationsStaffTranslations = defineTranslations({
     noFollowUp: 'Cette candidature est terminée.',
     contact: 'Contact',
     otherBranch: 'Dossier suivi par l’agence {{branchName}}',
-    openFile: 'Voir sa fiche',
+    openFile: 'Voir la fiche',
     profile: 'Profil',
     mobility: '{{city}}, jusqu’à {{radiusKm}} km',
     profileIncomplete: 'Profil non renseigné',

@@ -12,16 +12,16 @@ import { useApiListQuery } from '../../../api';
 import {
   Avatar,
   Banner,
-  Card,
   Checkbox,
   EmptyState,
   FilterChip,
   FormDateTimeField,
   FormSubmitButton,
   ListRow,
-  QueryList,
+  QueryRowList,
   Row,
   Screen,
+  UnsavedChangesGuard,
   useSchemaForm,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
@@ -44,20 +44,18 @@ function AssignmentOption({
   const { formatDate } = useFormats();
   const subtitle = t('endsOn', { clientName, date: formatDate(endDate, 'weekdayDate') });
   return (
-    <Card style={{ paddingVertical: 0 }}>
-      <ListRow
-        leading={<Avatar person={user} size={40} />}
-        title={formatFullName(user)}
-        subtitle={subtitle}
-        trailing={
-          <Checkbox
-            label={`${formatFullName(user)}, ${subtitle}`}
-            isChecked={isSelected}
-            onChange={onToggle}
-          />
-        }
-      />
-    </Card>
+    <ListRow
+      leading={<Avatar person={user} size={40} />}
+      title={formatFullName(user)}
+      subtitle={subtitle}
+      trailing={
+        <Checkbox
+          label={`${formatFullName(user)}, ${subtitle}`}
+          isChecked={isSelected}
+          onChange={onToggle}
+        />
+      }
+    />
   );
 }
 
@@ -134,11 +132,11 @@ export function BulkExtensionScreen(): ReactElement {
       subtitle={t('selected', { count: assignmentIds.length })}
       footer={footer}
     >
-      <QueryList
+      <QueryRowList
         query={assignmentsQuery}
         header={header}
         extraData={assignmentIds}
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <AssignmentOption
             assignment={item}
             isSelected={assignmentIds.includes(item.id)}
@@ -154,6 +152,7 @@ export function BulkExtensionScreen(): ReactElement {
         }
       />
       {preview && <ExtensionReviewSheet {...preview} onClose={() => setPreview(null)} />}
+      <UnsavedChangesGuard hasUnsavedChanges={hasSelection && !preview} />
     </Screen>
   );
 }

@@ -107,7 +107,6 @@ export function ExtensionReviewSheet({
   const count = assignmentIds.length;
 
   function finishExtension(): void {
-    onClose();
     navigateBack();
     showSuccess(t('extended', { count }));
   }

@@ -27,36 +27,38 @@ export function AssignmentDetailFields({
 
   return (
     <>
-      <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>
-        <FormTextField
-          form={form}
-          name="jobTitle"
-          label={t('fields.jobTitle')}
-          nextName="clientName"
-        />
-        <FormTextField
-          form={form}
-          name="clientName"
-          kind="name"
-          label={t('fields.clientName')}
-          nextName="hourlyRateCents"
-        />
-      </FieldRow>
-      <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>
-        <FormTextField
-          form={form}
-          name="hourlyRateCents"
-          kind="decimal"
-          label={t('fields.hourlyRateCents')}
-        />
-        <FormSelectField
-          form={form}
-          name="sector"
-          label={t('fields.sector')}
-          options={sectorOptions}
-        />
-      </FieldRow>
-      <MinimumWageWarning payText={payText} />
+      <Section title={t('job')}>
+        <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>
+          <FormTextField
+            form={form}
+            name="jobTitle"
+            label={t('fields.jobTitle')}
+            nextName="clientName"
+          />
+          <FormTextField
+            form={form}
+            name="clientName"
+            kind="name"
+            label={t('fields.clientName')}
+            nextName="hourlyRateCents"
+          />
+        </FieldRow>
+        <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>
+          <FormTextField
+            form={form}
+            name="hourlyRateCents"
+            kind="decimal"
+            label={t('fields.hourlyRateCents')}
+          />
+          <FormSelectField
+            form={form}
+            name="sector"
+            label={t('fields.sector')}
+            options={sectorOptions}
+          />
+        </FieldRow>
+        <MinimumWageWarning payText={payText} />
+      </Section>
       <UsualHoursFields form={form} />
       <Section title={t('onSite')} accessory={t('optional')}>
         <FieldRow minWidths={FIELD_PAIR_MIN_WIDTHS}>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../../api';
 import { ListSkeleton, QueryView, Screen } from '../../../design-system';
+import { PersonLinkButton } from '../../people/staff/person-link-button';
 import { AssignmentHero, AssignmentPracticalDetails } from '../assignment-details';
 import { ViewHoursButton } from '../view-hours-button';
-import { PersonLinkButton } from './person-link-button';
 import { StaffAssignmentActions } from './staff-assignment-actions';
 
 function StaffAssignmentContent({ assignment }: { assignment: StaffAssignment }): ReactElement {

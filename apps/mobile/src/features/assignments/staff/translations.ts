@@ -13,6 +13,7 @@ export const assignmentsStaffTranslations = defineTranslations({
     conversionHint:
       'La première mission donne le statut d’intérimaire. Elle demande les cinq pièces obligatoires et une adresse e-mail confirmée.',
     rateChangeHint: 'Un nouveau taux ne s’applique pas aux heures déjà saisies.',
+    job: 'Le poste',
     onSite: 'Sur place',
     optional: 'Facultatif',
     fields: {
@@ -55,6 +56,7 @@ export const assignmentsStaffTranslations = defineTranslations({
     conversionHint:
       'The first assignment makes a candidate a temp worker. It needs the five required documents and a confirmed email address.',
     rateChangeHint: 'A new rate does not apply to hours already entered.',
+    job: 'The job',
     onSite: 'On site',
     optional: 'Optional',
     fields: {

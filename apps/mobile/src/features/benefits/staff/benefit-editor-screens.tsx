@@ -8,6 +8,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery, useRequestId } from '../../../api';
@@ -25,6 +26,7 @@ import {
 import { navigateBack } from '../../../navigation/navigate-back';
 import { NotFoundScreen } from '../../../navigation/not-found-screen';
 import { useBenefitCategories } from '../benefit-categories';
+import { BenefitPreview } from './benefit-preview';
 
 interface BenefitFormProps extends Pick<ScreenProps, 'title' | 'actions'> {
   benefit: Partial<Benefit> & Pick<Benefit, 'id'>;
@@ -62,13 +64,16 @@ function BenefitForm({ benefit, ...screenProps }: BenefitFormProps): ReactElemen
 
   return (
     <FormScreen {...screenProps} form={form} submitLabel={t('common:save')}>
-      <FormSelectField
-        form={form}
-        name="category"
-        label={t('editor.category')}
-        options={useBenefitCategories()}
-      />
-      <FormTextField form={form} name="title" label={t('editor.title')} nextName="summary" />
+      <BenefitPreview {...useWatch({ control: form.control })} />
+      <FieldRow minWidths={[220, 220]}>
+        <FormSelectField
+          form={form}
+          name="category"
+          label={t('editor.category')}
+          options={useBenefitCategories()}
+        />
+        <FormTextField form={form} name="title" label={t('editor.title')} nextName="summary" />
+      </FieldRow>
       <FormTextField
         form={form}
         name="summary"
@@ -91,7 +96,7 @@ function BenefitForm({ benefit, ...screenProps }: BenefitFormProps): ReactElemen
         hint={t('editor.thresholdHint')}
         nextName="url"
       />
-      <FieldRow minWidths={[280, 200]}>
+      <FieldRow minWidths={[220, 220]}>
         <FormTextField form={form} name="url" kind="url" label={t('editor.url')} nextName="phone" />
         <FormTextField
           form={form}

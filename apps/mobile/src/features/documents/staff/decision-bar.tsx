@@ -14,6 +14,7 @@ import {
   ErrorBanner,
   FormSubmitButton,
   Row,
+  UnsavedChangesGuard,
   useSchemaForm,
 } from '../../../design-system';
 import { RejectionFields } from './rejection-fields';
@@ -53,6 +54,9 @@ export function DecisionBar({ document, expiresAt, onDecided }: DecisionBarProps
 
   return (
     <>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={rejectionForm.hasUnsavedChanges && approvalFlow.isIdle}
+      />
       {hasInlineFields && rejectionFields}
       <ErrorBanner error={approvalFlow.error ?? rejectionForm.submitError} />
       <Row gap={12}>

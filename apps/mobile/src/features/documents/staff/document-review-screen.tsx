@@ -13,7 +13,9 @@ import {
   QueryGate,
   Screen,
   ScreenScrollView,
+  StaleDataNotice,
   useToasts,
+  type QueryState,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { navigateBack } from '../../../navigation/navigate-back';
@@ -32,9 +34,10 @@ interface ReviewProps {
 
 function LoadedReview({
   document,
+  query,
   headerVariant,
   onSelect,
-}: ReviewProps & { document: StaffDocument }): ReactElement {
+}: ReviewProps & { document: StaffDocument; query: QueryState<StaffDocument> }): ReactElement {
   const { t } = useTranslation('documentsStaff');
   const { formatDayAndTime } = useFormats();
   const { showSuccess } = useToasts();
@@ -69,7 +72,8 @@ function LoadedReview({
         )
       }
     >
-      <ScreenScrollView>
+      <StaleDataNotice query={query} />
+      <ScreenScrollView onRefresh={query.refetch}>
         {document.status === 'superseded' && <Banner tone="info" message={t('superseded')} />}
         <RejectionBanner version={document} />
         <Column gap={20} style={hasSidebar && styles.columns}>
@@ -101,7 +105,7 @@ export function DocumentReview({
       headerVariant={reviewProps.headerVariant}
       skeleton={<ListSkeleton rowCount={2} heroHeight={420} />}
     >
-      {(document) => <LoadedReview document={document} {...reviewProps} />}
+      {(document) => <LoadedReview document={document} query={documentQuery} {...reviewProps} />}
     </QueryGate>
   );
 }

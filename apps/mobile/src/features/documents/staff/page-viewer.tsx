@@ -30,7 +30,11 @@ export function PageViewer({ files }: { files: StoredFile[] }): ReactElement | n
           file={file}
           hasToolbar
           actions={
-            <IconButton icon={Maximize2} label={t('fullScreen')} onPress={() => openFile(file)} />
+            <IconButton
+              icon={Maximize2}
+              label={t('fullScreen')}
+              onPress={() => openFile(file, pageOptions[files.indexOf(file)]?.label)}
+            />
           }
         />
       </Column>

@@ -20,8 +20,8 @@ import {
   TextLink,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
+import { useCurrentTime } from '../../../runtime/use-current-time';
 import { getDisplayState, STATE_STYLES } from '../display-state';
-import { useCurrentTime } from '../use-current-time';
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (

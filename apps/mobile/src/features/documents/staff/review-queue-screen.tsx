@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiListQuery } from '../../../api';
 import { Avatar, EmptyState, SegmentedControl, useBadgeLabel } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
-import { QueueList, type QueueRowContent } from '../../../navigation/staff/queue-list';
+import { QueueList } from '../../../navigation/staff/queue-list';
+import type { QueueRowContent } from '../../../navigation/staff/queue-row';
 import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
-import { useCurrentTime } from '../use-current-time';
+import { useCurrentTime } from '../../../runtime/use-current-time';
 import { DocumentReview } from './document-review-screen';
 import { ReviewStatusChip } from './review-status-chip';
 

@@ -42,7 +42,7 @@ export const documentsStaffTranslations = defineTranslations({
     expiresAt: 'Expiration',
     noExpiry: 'Aucune',
     file: 'Dossier',
-    openProfile: 'Voir le profil',
+    openProfile: 'Voir la fiche',
     reviewed: 'Décision prise {{time}}.',
     superseded: 'Une version plus récente a remplacé celle-ci.',
     reason: 'Motif en cas de refus',

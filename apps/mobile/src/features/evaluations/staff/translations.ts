@@ -3,7 +3,7 @@ import { defineTranslations } from '../../../i18n/define-translations';
 export const evaluationsStaffTranslations = defineTranslations({
   fr: {
     title: 'Évaluations',
-    subtitle: 'Sécurité basse en premier',
+    subtitle: 'Alertes de sécurité d’abord',
     evaluationCount_one: '{{count}} avis',
     evaluationCount_other: '{{count}} avis',
     lowSafetyCount_one: '{{count}} alerte sécurité',

@@ -1,13 +1,13 @@
 import { formatFullName } from '@relais/contracts';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery, useApiMutation, useApiQuery } from '../../../api';
 import { EmptyState, IconButton, useToasts } from '../../../design-system';
 import { useQueuedItems, useUploadQueue } from '../../../offline/use-upload-queue';
+import { PersonLinkButton } from '../../people/staff/person-link-button';
 import { usePersonDescription } from '../../people/staff/use-person-description';
 import { MessageComposer, type MessageDraft } from '../message-composer';
 import { ThreadScreen } from '../thread-screen';
@@ -42,11 +42,7 @@ export function StaffThread({
           onPress={() => markAnswered.mutate({ params }, { onError: showError })}
         />
       )}
-      <IconButton
-        icon={UserRound}
-        label={t('openPerson')}
-        onPress={() => router.push(`/staff/people/${userId}`)}
-      />
+      <PersonLinkButton userId={userId} />
     </>
   );
   return (
@@ -64,7 +60,7 @@ export function StaffThread({
           message={t('emptyThreadMessage')}
         />
       }
-      composer={<MessageComposer guardsDraft={!isPane} onSend={sendMessage} />}
+      composer={<MessageComposer guardsDraft onSend={sendMessage} />}
     />
   );
 }

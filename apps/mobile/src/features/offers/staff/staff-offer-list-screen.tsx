@@ -15,9 +15,9 @@ import {
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
 import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
+import { formatWorkplace } from '../format-workplace';
 import { KeywordField } from '../search/keyword-field';
 import { SectorTile } from '../sectors/sector-tile';
-import { formatWorkplace } from '../use-offer-texts';
 import { StaffOfferDetail } from './staff-offer-screen';
 
 const openOfferEditor = (): void => router.push('/staff/offers/new');

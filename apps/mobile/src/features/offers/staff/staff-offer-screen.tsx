@@ -20,8 +20,8 @@ import {
   type ScreenProps,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
+import { formatWorkplace } from '../format-workplace';
 import { OfferDetails } from '../offer-details';
-import { formatWorkplace } from '../use-offer-texts';
 
 function OfferActions({ offer: { id, status } }: { offer: StaffOffer }): ReactElement {
   const { t } = useTranslation('offersStaff');

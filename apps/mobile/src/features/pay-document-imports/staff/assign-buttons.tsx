@@ -1,12 +1,12 @@
 import type { AssignPayImportItemRequest, PayImportItem } from '@relais/contracts';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery } from '../../../api';
-import { BottomSheet, Button, ListRow, QueryFallback, useToasts } from '../../../design-system';
+import { BottomSheet, ListRow, QueryFallback, useToasts } from '../../../design-system';
 import { useAssignmentFormats } from '../../assignments/use-assignment-formats';
 import { PersonSheet } from '../../people/staff/person-sheet';
+import { AssignField } from './assign-field';
 
 function AssignmentOptions({
   userId,
@@ -56,25 +56,18 @@ export function AssignButtons({
     assignment.mutateAsync({ params: { id: importId, itemId: item.id }, body }).catch(showError);
   }
 
-  const buttonProps = {
-    variant: 'outline',
-    icon: Search,
-    isCompact: true,
-    isFlexible: !canChangeWorker,
-    isLoading: assignment.isPending,
-  } as const;
   return (
     <>
       {item.errorCode === 'assignment_required' && (
-        <Button
-          {...buttonProps}
+        <AssignField
+          isLoading={assignment.isPending}
           label={t('chooseAssignment')}
           onPress={() => setOpenSheet('assignment')}
         />
       )}
       {(!item.user || canChangeWorker) && (
-        <Button
-          {...buttonProps}
+        <AssignField
+          isLoading={assignment.isPending}
           label={t(item.user ? 'changeWorker' : 'chooseWorker')}
           onPress={() => setOpenSheet('worker')}
         />

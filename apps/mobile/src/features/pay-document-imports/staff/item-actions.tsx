@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../../api';
 import { Button, ConfirmationSheet, useToasts } from '../../../design-system';
+import { useStaffLayout } from '../../../navigation/staff/use-staff-layout';
 import { AssignButtons } from './assign-buttons';
 import { usePayImportTexts } from './use-pay-import-texts';
 
@@ -37,6 +38,7 @@ export function ItemActions({ payImport, item, isViewed = false }: ItemActionsPr
   const { t } = useTranslation('payImportsStaff');
   const { formatSource } = usePayImportTexts();
   const { showError } = useToasts();
+  const { hasSidebar } = useStaffLayout();
   const resolution = useApiMutation('resolvePayImportItem');
   const [isConfirmingAttachment, setIsConfirmingAttachment] = useState(false);
   // A page with two numbers may hold two people's pay.
@@ -61,6 +63,7 @@ export function ItemActions({ payImport, item, isViewed = false }: ItemActionsPr
         <Button
           key={action}
           isCompact
+          isFlexible={isViewed || !hasSidebar}
           variant={action === 'discard' ? 'text' : 'tonal'}
           label={t(action === 'attach_to_previous' && !isViewed ? 'attach' : `actions.${action}`)}
           accessibilityLabel={`${t(`actions.${action}`)}, ${formatSource(item)}`}

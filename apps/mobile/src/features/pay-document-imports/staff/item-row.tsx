@@ -6,6 +6,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
@@ -54,15 +55,16 @@ function ItemSource({ item }: { item: PayImportItem }): ReactElement {
 function ItemRecipient({ payImport, item }: ItemRowProps): ReactElement {
   const { t } = useTranslation('payImportsStaff');
   const { formatPayrollNumber } = usePayImportTexts();
+  const { hasDetailPane } = useStaffLayout();
   const { user, status, matchSource } = item;
   return (
     <Row isWrapping gap={6}>
       {user && (
         <Row gap={12} style={{ flexGrow: 1, flexBasis: 155 }}>
           <Avatar person={user} size={40} />
-          <Column isFlexible>
+          <Column isFlexible style={hasDetailPane && status === 'matched' && styles.columns}>
             <Text variant="bodyStrong">{formatFullName(user)}</Text>
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" color="textSecondary" style={{ flexShrink: 0 }}>
               {formatPayrollNumber(user)}
             </Text>
           </Column>
@@ -108,8 +110,8 @@ export function ItemRow({ payImport, item }: ItemRowProps): ReactElement {
     );
   }
   return (
-    <Row gap={8} style={{ paddingVertical: 8 }}>
-      <Row style={{ width: '34%' }}>
+    <Row gap={8} style={{ paddingVertical: isUnresolvedItem(item) ? 9 : 5 }}>
+      <Row style={{ width: '38%' }}>
         <ItemSource item={item} />
       </Row>
       <Icon icon={ArrowRight} color="textSecondary" size={18} />
@@ -118,3 +120,13 @@ export function ItemRow({ payImport, item }: ItemRowProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingRight: 24,
+  },
+});

@@ -1,16 +1,18 @@
 import type { PayImport } from '@relais/contracts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApiQuery } from '../../../api';
+import { useApiMutation, useApiQuery } from '../../../api';
 import {
   Button,
   EmptyState,
   QueryGate,
   ScreenScrollView,
   SuccessScreen,
+  useToasts,
 } from '../../../design-system';
 import { ImportProgress } from '../../imports/import-progress';
 import { ImportScreen } from '../../imports/import-screen';
@@ -24,6 +26,27 @@ const STATUS_STEPS = {
   ready: 'review',
   published: 'publish',
 } as const;
+
+function RestartImportButton({ importId }: { importId: string }): ReactElement {
+  const { t } = useTranslation('payImportsStaff');
+  const { showError } = useToasts();
+  const deletion = useApiMutation('deletePayImport');
+
+  function restartImport(): void {
+    deletion
+      .mutateAsync({ params: { id: importId } })
+      .then(() => router.replace('/staff/pay/imports/new'), showError);
+  }
+
+  return (
+    <Button
+      icon={Upload}
+      label={t('pickOtherFiles')}
+      isLoading={deletion.isPending}
+      onPress={restartImport}
+    />
+  );
+}
 
 function PayImportSteps({
   payImport,
@@ -72,7 +95,9 @@ function PayImportSteps({
             illustration="error"
             title={t('failedTitle')}
             message={formatFailure(payImport) ?? ''}
-          />
+          >
+            <RestartImportButton importId={payImport.id} />
+          </EmptyState>
         </ScreenScrollView>
       )}
       {(status === 'ready' || status === 'published') && (

@@ -94,7 +94,7 @@ export function PublishPayDocumentScreen(): ReactElement {
         value={kindField.value}
         onChange={kindField.onChange}
       />
-      <FieldRow minWidths={[280, 200]}>
+      <FieldRow minWidths={[220, 220]}>
         <PersonField {...personField} />
         <FormSelectField
           form={form}

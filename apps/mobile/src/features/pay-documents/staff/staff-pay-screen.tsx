@@ -1,8 +1,5 @@
 import { formatFullName, getPeriod } from '@relais/contracts';
 import { router } from 'expo-router';
-import FilePlus from 'lucide-react-native/icons/file-plus';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Files from 'lucide-react-native/icons/files';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,16 +7,16 @@ import { useApiListQuery, useApiQuery } from '../../../api';
 import {
   Avatar,
   EmptyState,
-  IconTile,
   ListCard,
   ListRow,
-  QueryList,
+  QueryRowList,
   Section,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { StaffSectionScreen } from '../../../navigation/staff/staff-section-screen';
 import { UnfinishedPayImports } from '../../pay-document-imports/staff/unfinished-pay-imports';
-import { StaffPayDocumentCard } from './staff-pay-document-card';
+import { PayActionCards } from './pay-action-cards';
+import { StaffPayDocumentRow } from './staff-pay-document-row';
 
 function CertificateRequests(): ReactElement | null {
   const { t } = useTranslation('payDocuments');
@@ -49,29 +46,10 @@ function CertificateRequests(): ReactElement | null {
 }
 
 export function StaffPayScreen(): ReactElement {
-  const { t } = useTranslation(['payDocuments', 'payImportsStaff', 'payrollExportsStaff']);
+  const { t } = useTranslation('payDocuments');
   const header = (
     <>
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon={Files} />}
-          title={t('payImportsStaff:title')}
-          subtitle={t('payImportsStaff:subtitle')}
-          onPress={() => router.push('/staff/pay/imports/new')}
-        />
-        <ListRow
-          leading={<IconTile icon={FilePlus} />}
-          title={t('staff.publishTitle')}
-          subtitle={t('staff.publishSubtitle')}
-          onPress={() => router.push('/staff/pay/new')}
-        />
-        <ListRow
-          leading={<IconTile icon={FileSpreadsheet} />}
-          title={t('payrollExportsStaff:title')}
-          subtitle={t('payrollExportsStaff:subtitle')}
-          onPress={() => router.push('/staff/pay/exports')}
-        />
-      </ListCard>
+      <PayActionCards />
       <UnfinishedPayImports />
       <CertificateRequests />
       <Section title={t('staff.published')} />
@@ -79,10 +57,10 @@ export function StaffPayScreen(): ReactElement {
   );
   return (
     <StaffSectionScreen section="pay">
-      <QueryList
+      <QueryRowList
         query={useApiListQuery('listStaffPayDocuments', { query: {} })}
         header={header}
-        renderItem={({ item }) => <StaffPayDocumentCard payDocument={item} />}
+        renderRow={(item) => <StaffPayDocumentRow payDocument={item} />}
         emptyState={
           <EmptyState
             illustration="emptyPayslips"

@@ -4,11 +4,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiQuery } from '../../../api';
-import { IconText, IconTile, ListCard, ListRow, QueryView } from '../../../design-system';
+import {
+  IconText,
+  IconTile,
+  ListCard,
+  ListRow,
+  QueryView,
+  Row,
+  Text,
+} from '../../../design-system';
 import { ApplicationStatusChip } from '../../applications/application-status-chip';
 import { DocumentListRow } from '../../documents/document-list-row';
 import { useFileActions } from '../../files/use-file-actions';
-import { formatWorkplace } from '../../offers/use-offer-texts';
+import { formatWorkplace } from '../../offers/format-workplace';
+import { SectorTile } from '../../offers/sectors/sector-tile';
 
 export function PersonDocumentsTab({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation('people');
@@ -51,9 +60,16 @@ export function PersonApplicationsTab({ userId }: { userId: string }): ReactElem
             {applications.map(({ id, offer, status, isOwnBranch }) => (
               <ListRow
                 key={id}
+                leading={<SectorTile sector={offer.sector} />}
                 title={offer.title}
-                subtitle={formatWorkplace(offer)}
-                trailing={<ApplicationStatusChip status={status} />}
+                subtitle={
+                  <Row isWrapping style={{ columnGap: 8 }}>
+                    <ApplicationStatusChip status={status} />
+                    <Text variant="label" color="textSecondary">
+                      {formatWorkplace(offer)}
+                    </Text>
+                  </Row>
+                }
                 onPress={isOwnBranch ? () => router.push(`/staff/applications/${id}`) : undefined}
               />
             ))}

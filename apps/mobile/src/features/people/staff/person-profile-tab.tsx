@@ -16,12 +16,10 @@ import {
   QueryView,
   Section,
   StatusChip,
-  useToasts,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
-import { useServices } from '../../../runtime/use-services';
+import { useLinkActions } from '../../links/use-link-actions';
 import { useAvailabilityText } from '../../profile/availability-row';
-import { buildMailtoUrl } from './build-mailto-url';
 import { PayrollNumberRow } from './payroll-number-row';
 
 function PreferencesSection({ profile }: { profile: Profile }): ReactElement {
@@ -79,8 +77,7 @@ function DeletionBanner({
 function ContactCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['people', 'auth']);
   const { formatDate } = useFormats();
-  const { links } = useServices();
-  const { showError } = useToasts();
+  const { callPhone, composeEmail } = useLinkActions();
   const { phone, email } = person;
   return (
     <ListCard>
@@ -89,7 +86,7 @@ function ContactCard({ person }: { person: Person }): ReactElement {
           leading={<IconTile icon={Phone} size="small" />}
           title={t('auth:fields.phone')}
           subtitle={formatPhoneNumber(phone)}
-          onPress={() => void links.openUrl(`tel:${phone}`).catch(showError)}
+          onPress={() => callPhone(phone)}
         />
       )}
       {email !== null && (
@@ -100,7 +97,7 @@ function ContactCard({ person }: { person: Person }): ReactElement {
           trailing={
             !person.isEmailVerified && <StatusChip tone="warning" label={t('emailUnverified')} />
           }
-          onPress={() => void links.openUrl(buildMailtoUrl(email)).catch(showError)}
+          onPress={() => composeEmail(email)}
         />
       )}
       <PayrollNumberRow person={person} />

@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import { Button, Divider, IconText, ListRow, QueryList } from '../../../design-system';
+import { Button, IconText, ListRow, QueryRowList, Row, Text } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
-import { AdvanceStatusChip } from '../../advances/advance-status-chip';
+import { AdvanceHistoryRow } from '../../advances/advance-history-row';
 import { AssignmentStatusChip } from '../../assignments/assignment-status-chip';
+import { AssignmentTile } from '../../assignments/assignment-tile';
 import { useAssignmentFormats } from '../../assignments/use-assignment-formats';
-import { StaffPayDocumentCard } from '../../pay-documents/staff/staff-pay-document-card';
+import { StaffPayDocumentRow } from '../../pay-documents/staff/staff-pay-document-row';
 import { TimeEntryStatusChip } from '../../time-entries/time-entry-status-chip';
 
 interface PersonTabProps {
@@ -22,15 +23,22 @@ export function PersonAssignmentsTab({ userId }: PersonTabProps): ReactElement {
   const { t } = useTranslation('people');
   const { formatShortPeriod } = useAssignmentFormats();
   return (
-    <QueryList
+    <QueryRowList
       query={useApiListQuery('listStaffAssignments', { query: { userId } })}
-      ItemSeparatorComponent={Divider}
       emptyState={<IconText text={t('noRecords.assignments')} />}
-      renderItem={({ item }) => (
+      renderRow={(item) => (
         <ListRow
+          leading={<AssignmentTile sector={item.sector} />}
           title={item.jobTitle}
-          subtitle={`${item.clientName} · ${formatShortPeriod(item)}`}
-          trailing={<AssignmentStatusChip status={item.status} />}
+          subtitle={
+            <Row isWrapping style={{ columnGap: 8 }}>
+              <AssignmentStatusChip status={item.status} />
+              <Text
+                variant="label"
+                color="textSecondary"
+              >{`${item.clientName} · ${formatShortPeriod(item)}`}</Text>
+            </Row>
+          }
           onPress={() => router.push(`/staff/assignments/${item.id}`)}
         />
       )}
@@ -44,7 +52,7 @@ export function PersonTimeEntriesTab({ userId }: PersonTabProps): ReactElement {
   const openWeek = (date: string): void =>
     router.push(`/staff/time-entries/${userId}_${getWeekStart(date)}`);
   return (
-    <QueryList
+    <QueryRowList
       query={useApiListQuery('listStaffTimeEntries', { query: { userId } })}
       header={
         <Button
@@ -55,9 +63,8 @@ export function PersonTimeEntriesTab({ userId }: PersonTabProps): ReactElement {
           onPress={() => openWeek(today)}
         />
       }
-      ItemSeparatorComponent={Divider}
       emptyState={<IconText text={t('noRecords.timeEntries')} />}
-      renderItem={({ item }) => (
+      renderRow={(item) => (
         <ListRow
           title={`${capitalizeText(formatDate(item.workDate, 'weekdayDate'))} · ${formatDuration(item.workedMinutes)}`}
           subtitle={`${item.startTime} – ${item.endTime} · ${item.clientName}`}
@@ -71,17 +78,13 @@ export function PersonTimeEntriesTab({ userId }: PersonTabProps): ReactElement {
 
 export function PersonAdvancesTab({ userId }: PersonTabProps): ReactElement {
   const { t } = useTranslation('people');
-  const { formatDate, formatWholeEuros } = useFormats();
   return (
-    <QueryList
+    <QueryRowList
       query={useApiListQuery('listStaffAdvances', { query: { userId } })}
-      ItemSeparatorComponent={Divider}
       emptyState={<IconText text={t('noRecords.advances')} />}
-      renderItem={({ item }) => (
-        <ListRow
-          title={formatWholeEuros(item.amountCents)}
-          subtitle={formatDate(item.createdAt, 'dateLong')}
-          trailing={<AdvanceStatusChip status={item.status} />}
+      renderRow={(item) => (
+        <AdvanceHistoryRow
+          advance={item}
           onPress={() => router.push(`/staff/advances/${item.id}`)}
         />
       )}
@@ -92,7 +95,7 @@ export function PersonAdvancesTab({ userId }: PersonTabProps): ReactElement {
 export function PersonPayDocumentsTab({ userId }: PersonTabProps): ReactElement {
   const { t } = useTranslation(['people', 'payDocuments']);
   return (
-    <QueryList
+    <QueryRowList
       query={useApiListQuery('listStaffPayDocuments', { query: { userId } })}
       header={
         <Button
@@ -104,7 +107,7 @@ export function PersonPayDocumentsTab({ userId }: PersonTabProps): ReactElement 
         />
       }
       emptyState={<IconText text={t('noRecords.payDocuments')} />}
-      renderItem={({ item }) => <StaffPayDocumentCard payDocument={item} />}
+      renderRow={(item) => <StaffPayDocumentRow omitsName payDocument={item} />}
     />
   );
 }

@@ -12,12 +12,14 @@ import {
   Button,
   ConfirmationSheet,
   ErrorBanner,
+  IconTile,
   ListCard,
   ListRow,
   QueryGate,
   Screen,
   ScreenScrollView,
   Section,
+  StaleDataNotice,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { useApiClient } from '../../../runtime/use-services';
@@ -93,12 +95,10 @@ export function DeletionRequestDetail({
   const { t } = useTranslation('personalDataStaff');
   const { formatDate } = useFormats();
   const getPersonName = usePersonName();
+  const requestQuery = useApiQuery('getDeletionRequest', { params: { id: userId } });
 
   return (
-    <QueryGate
-      query={useApiQuery('getDeletionRequest', { params: { id: userId } })}
-      headerVariant={headerVariant}
-    >
+    <QueryGate query={requestQuery} headerVariant={headerVariant}>
       {(request) => {
         const { purgedAt, hasPayrollRecords } = request;
         const footer = purgedAt ? (
@@ -113,14 +113,23 @@ export function DeletionRequestDetail({
             subtitle={t('requestedOn', { date: formatDate(request.requestedAt, 'dateLong') })}
             footer={footer}
           >
-            <ScreenScrollView>
+            <StaleDataNotice query={requestQuery} />
+            <ScreenScrollView onRefresh={requestQuery.refetch}>
               <RequestBanner request={request} />
               {hasPayrollRecords && <UnsettledSection request={request} />}
               <Section isCompact title={t('scope')}>
                 <ListCard>
-                  <ListRow icon={Trash} title={t('erased')} subtitle={t('erasedItems')} />
+                  <ListRow
+                    leading={<IconTile icon={Trash} tone="danger" size="small" />}
+                    title={t('erased')}
+                    subtitle={t('erasedItems')}
+                  />
                   {hasPayrollRecords && (
-                    <ListRow icon={Archive} title={t('retained')} subtitle={t('retainedItems')} />
+                    <ListRow
+                      leading={<IconTile icon={Archive} size="small" />}
+                      title={t('retained')}
+                      subtitle={t('retainedItems')}
+                    />
                   )}
                 </ListCard>
               </Section>

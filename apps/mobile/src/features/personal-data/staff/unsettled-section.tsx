@@ -6,7 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconText, ListCard, ListRow, Section, TextLink } from '../../../design-system';
+import { IconText, IconTile, ListCard, ListRow, Section, TextLink } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 
 export function hasUnsettledAmounts(request: DeletionRequest): boolean {
@@ -34,14 +34,14 @@ export function UnsettledSection({ request }: { request: DeletionRequest }): Rea
         <ListCard>
           {submittedMinutes > 0 && (
             <ListRow
-              icon={Clock}
+              leading={<IconTile icon={Clock} tone="warning" size="small" />}
               title={t('submittedHours')}
               value={formatDuration(submittedMinutes)}
             />
           )}
           {requestedAdvanceCents > 0 && (
             <ListRow
-              icon={HandCoins}
+              leading={<IconTile icon={HandCoins} tone="warning" size="small" />}
               title={t('requestedAdvances')}
               subtitle={t('requestedAdvancesHint')}
               value={formatWholeEuros(requestedAdvanceCents)}
@@ -49,7 +49,7 @@ export function UnsettledSection({ request }: { request: DeletionRequest }): Rea
           )}
           {approvedAdvanceCents > 0 && (
             <ListRow
-              icon={HandCoins}
+              leading={<IconTile icon={HandCoins} tone="warning" size="small" />}
               title={t('approvedAdvances')}
               value={formatWholeEuros(approvedAdvanceCents)}
             />

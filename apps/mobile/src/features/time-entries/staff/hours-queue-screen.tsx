@@ -35,6 +35,7 @@ export function HoursQueueScreen(): ReactElement {
       subtitle={t('subtitle')}
       actions={
         <IconButton
+          variant="primary"
           icon={Plus}
           label={t('enterForPerson')}
           onPress={() => setIsPickingPerson(true)}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api';
 import { Screen } from '../../../design-system';
 import { ExcessBanner } from '../../advances/staff/excess-banner';
-import { PersonLinkButton } from '../../assignments/staff/person-link-button';
+import { PersonLinkButton } from '../../people/staff/person-link-button';
 import { TimesheetView } from '../timesheet-view';
 import { useWeekNavigation } from '../use-week-navigation';
 import { StaffTimeEntryList } from './staff-time-entry-list';

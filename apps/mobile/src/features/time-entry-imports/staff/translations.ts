@@ -66,7 +66,7 @@ export const timeEntryImportsStaffTranslations = defineTranslations({
         'Ces heures en chevauchent d’autres, déjà saisies ou plus haut dans le fichier.',
     },
     shift: '{{date}} · {{startTime}} – {{endTime}} · pause {{breakMinutes}} min',
-    outcomes: { creation: 'Nouvelle', approval: 'Valide sa saisie', duplicate: 'Doublon ignoré' },
+    outcomes: { creation: 'Nouvelle', approval: 'Confirme sa saisie', duplicate: 'Doublon ignoré' },
     exceededLimits: { daily: 'Jour > {{duration}}', weekly: 'Semaine > {{duration}}' },
     summary_one: '{{duration}} pour {{count}} personne, qui sera prévenue',
     summary_other: '{{duration}} pour {{count}} personnes, qui seront prévenues',

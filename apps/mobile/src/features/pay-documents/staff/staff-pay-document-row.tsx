@@ -1,4 +1,4 @@
-import { formatFullName, type StaffPayDocument } from '@relais/contracts';
+import { capitalizeText, formatFullName, type StaffPayDocument } from '@relais/contracts';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import FileX from 'lucide-react-native/icons/file-x';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '../../../api';
 import {
-  Card,
   ConfirmationSheet,
   IconButton,
   IconTile,
   ListRow,
   Row,
   StatusChip,
+  Text,
   Touchable,
 } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
@@ -21,28 +21,27 @@ import { useFileActions } from '../../files/use-file-actions';
 
 const KIND_ICONS = { payslip: ReceiptText, certificate: FileBadge };
 
-export function StaffPayDocumentCard({
+export function StaffPayDocumentRow({
   payDocument,
+  omitsName,
 }: {
   payDocument: StaffPayDocument;
+  /** For the list of one person's documents. */
+  omitsName?: boolean;
 }): ReactElement {
   const { t } = useTranslation('payDocuments');
   const { formatDate, formatMoney } = useFormats();
   const { openFile } = useFileActions();
   const revokePayDocument = useApiMutation('revokePayDocument');
-  // An id rather than a flag: a list can recycle this card for another item while the sheet is open.
+  // An id rather than a flag: a list can recycle this row for another item while the sheet is open.
   const [confirmingId, setConfirmingId] = useState<string | null>(null);
   const { id, kind, period, user, file, netPayCents, revokedAt } = payDocument;
-  const description = [
-    t(`kinds.${kind}`),
-    formatDate(period, 'monthYear'),
-    netPayCents !== null && formatMoney(netPayCents),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const periodText = formatDate(period, 'monthYear');
+  const netPayText = netPayCents !== null && formatMoney(netPayCents);
+  const description = [t(`kinds.${kind}`), periodText, netPayText].filter(Boolean).join(' · ');
 
   return (
-    <Card style={{ paddingVertical: 0 }}>
+    <>
       <Row gap={8}>
         <Touchable onPress={() => openFile(file)} style={{ flex: 1 }}>
           <ListRow
@@ -53,14 +52,20 @@ export function StaffPayDocumentCard({
                 tone={revokedAt ? 'neutral' : 'brand'}
               />
             }
-            title={formatFullName(user)}
-            subtitle={description}
+            title={omitsName ? capitalizeText(periodText) : formatFullName(user)}
+            subtitle={omitsName ? t(`kinds.${kind}`) : description}
+            trailing={omitsName && netPayText && <Text variant="bodyStrong">{netPayText}</Text>}
           />
         </Touchable>
         {revokedAt ? (
           <StatusChip label={t('staff.revoked')} />
         ) : (
-          <IconButton icon={FileX} label={t('staff.revoke')} onPress={() => setConfirmingId(id)} />
+          <IconButton
+            variant="plain"
+            icon={FileX}
+            label={t('staff.revoke')}
+            onPress={() => setConfirmingId(id)}
+          />
         )}
       </Row>
       <ConfirmationSheet
@@ -72,6 +77,6 @@ export function StaffPayDocumentCard({
         onConfirm={() => revokePayDocument.mutateAsync({ params: { id } })}
         onClose={() => setConfirmingId(null)}
       />
-    </Card>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from '../../runtime/use-services';
+import { useServices } from './use-services';
 
 const subscribeToFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../design-system';
 
 export function PersonLinkButton({ userId }: { userId: string }): ReactElement {
-  const { t } = useTranslation('assignmentsStaff');
+  const { t } = useTranslation('people');
   return (
     <IconButton
       icon={UserRound}
-      label={t('viewPerson')}
+      label={t('openPerson')}
       onPress={() => router.push(`/staff/people/${userId}`)}
     />
   );

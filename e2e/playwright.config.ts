@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/find-chromium';
 
 export default defineConfig({
-  globalSetup: './support/global-setup.ts',
+  globalSetup: ['./support/check-route-coverage.ts', './support/global-setup.ts'],
   outputDir: 'results',
   reporter: 'dot',
   fullyParallel: true,
@@ -19,7 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: 'flows/*.spec.ts', use: { screenshot: 'only-on-failure' } },
-    { name: 'screenshots', testMatch: 'captures/*.ts', teardown: 'contact-sheets' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts', teardown: 'contact-sheets' },
     { name: 'contact-sheets', testMatch: 'support/write-contact-sheets.ts' },
   ],
 });

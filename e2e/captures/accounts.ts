@@ -1,7 +1,8 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pressButton } from '../support/open-app';
+import { overrideResponse } from '../support/override-response';
 
-captureScreens('accounts', [
+export const accountsCaptures = defineCaptures('accounts', [
   { name: 'welcome', path: '/welcome' },
   { name: 'sign-in', path: '/sign-in' },
   {
@@ -50,9 +51,54 @@ captureScreens('accounts', [
   { name: 'verify-email', account: 'emma', path: '/verify-email' },
   { name: 'verify-email-success', account: 'candidate', path: '/verify-email', isState: true },
   { name: 'not-found', account: 'candidate', path: '/unknown' },
+  {
+    name: 'sign-in-invalid',
+    path: '/sign-in',
+    isState: true,
+    interact: (page) => pressButton(page, 'Me connecter'),
+  },
+  {
+    name: 'forgot-password-invalid',
+    path: '/forgot-password',
+    isState: true,
+    interact: (page) => pressButton(page, 'Recevoir un code'),
+  },
+  {
+    name: 'reset-password-invalid',
+    path: '/reset-password?email=ines.benali@exemple.fr',
+    isState: true,
+    interact: (page) => pressButton(page, 'Changer mon mot de passe'),
+  },
+  {
+    name: 'verify-email-invalid',
+    account: 'emma',
+    path: '/verify-email',
+    isState: true,
+    interact: (page) => pressButton(page, 'Confirmer mon adresse'),
+  },
+  {
+    name: 'error-boundary',
+    account: 'temp',
+    path: '/benefits',
+    allowsConsoleErrors: true,
+    preparePage: overrideResponse('/benefits', { items: [null] }),
+    interact: (page) => page.getByText('Un problème est survenu').waitFor(),
+  },
+  {
+    name: 'error-boundary-exit',
+    account: 'temp',
+    path: '/benefits',
+    isState: true,
+    allowsConsoleErrors: true,
+    preparePage: overrideResponse('/benefits', { items: [null] }),
+    async interact(page) {
+      await pressButton(page, 'Retour à l’accueil');
+      await page.getByText('Bonjour Malik').waitFor();
+    },
+  },
 ]);
 
-captureScreens('profile', [
+export const profileCaptures = defineCaptures('profile', [
   { name: 'profile-setup', account: 'candidate', path: '/profile-setup' },
   { name: 'profile', account: 'candidate', path: '/profile', hasQueryStates: true },
   { name: 'profile-long-names', account: 'marie', path: '/profile', isState: true },
@@ -81,6 +127,7 @@ captureScreens('profile', [
   { name: 'contact-details', account: 'candidate', path: '/profile/contact-details' },
   {
     name: 'branch',
+    route: '/branches/[id]',
     account: 'candidate',
     path: ({ user }) => `/branches/${user.branchId}`,
     hasQueryStates: true,
@@ -88,4 +135,31 @@ captureScreens('profile', [
   { name: 'notifications', account: 'temp', path: '/notifications', hasQueryStates: true },
   { name: 'notifications-empty', account: 'emma', path: '/notifications', isState: true },
   { name: 'staff-menu', account: 'administrator', path: '/staff/menu' },
+  {
+    name: 'availability-sheet',
+    account: 'candidate',
+    path: '/profile-setup',
+    isState: true,
+    interact: (page) => pressButton(page, /^Disponibilité/),
+  },
+  {
+    name: 'location-denied',
+    account: 'emma',
+    path: '/profile',
+    isState: true,
+    async interact(page) {
+      await getControl(page, 'switch', /^Offres près de moi/).click();
+      await page.getByText('Position indisponible').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'contact-details-invalid',
+    account: 'marie',
+    path: '/profile/contact-details',
+    isState: true,
+    async interact(page) {
+      await fillField(page, 'Téléphone', '06 39');
+      await pressButton(page, 'Enregistrer');
+    },
+  },
 ]);

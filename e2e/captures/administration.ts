@@ -1,9 +1,9 @@
-import { captureScreens } from '../support/capture-screens';
-import { pressButton, VIEWPORTS } from '../support/open-app';
+import { defineCaptures } from '../support/captures';
+import { pressButton, signInDemoAccount, VIEWPORTS } from '../support/open-app';
 
-const PHONE_STATE = { isState: true, contextOptions: { viewport: VIEWPORTS.phone } };
+const PHONE_STATE = { isState: true, viewport: VIEWPORTS.phone };
 
-captureScreens('staff-deletion', [
+export const staffDeletionCaptures = defineCaptures('staff-deletion', [
   { name: 'queue', account: 'staff', path: '/staff/deletion-requests', hasQueryStates: true },
   { name: 'empty', account: 'otherBranchStaff', path: '/staff/deletion-requests', isState: true },
   {
@@ -15,7 +15,8 @@ captureScreens('staff-deletion', [
   {
     name: 'unsettled',
     account: 'staff',
-    ...PHONE_STATE,
+    route: '/staff/deletion-requests/[id]',
+    hasQueryStates: true,
     path: async ({ client }) =>
       `/staff/deletion-requests/${(await client.listDeletionRequests({ query: {} })).items.at(-1).id}`,
   },
@@ -34,7 +35,8 @@ function createCapture(name, subpath, options = {}) {
     `/staff/administration${subpath}`
       .replace(':userId', user.id)
       .replace(':branchId', user.branchId);
-  return { name, account: 'administrator', path, ...options };
+  const route = `/staff/administration${subpath.split('?')[0].replace(/:\w+/, '[id]')}`;
+  return { name, account: 'administrator', path, route, ...options };
 }
 
 function createButtonState(buttonName) {
@@ -44,25 +46,27 @@ function createButtonState(buttonName) {
   };
 }
 
-captureScreens('administration', [
+export const administrationCaptures = defineCaptures('administration', [
   createCapture('staff', '', { hasQueryStates: true }),
-  createCapture('staff-member', '/staff/:userId', PHONE_STATE),
-  createCapture('staff-edit', '/staff/:userId/edit', PHONE_STATE),
+  createCapture('staff-member', '/staff/:userId', { hasQueryStates: true }),
+  createCapture('staff-edit', '/staff/:userId/edit'),
   createCapture('deactivation-sheet', '', createButtonState('Désactiver l’accès')),
   createCapture('invitation', '/staff/new'),
   createCapture('invitation-invalid', '/staff/new', createButtonState('Envoyer l’invitation')),
   createCapture('branches', '?tab=branches', { isState: true }),
-  createCapture('branch', '/branches/:branchId', PHONE_STATE),
-  createCapture('branch-new', '/branches/new', createButtonState('Enregistrer')),
+  createCapture('branch', '/branches/:branchId', { hasQueryStates: true }),
+  createCapture('branch-new', '/branches/new'),
+  createCapture('branch-new-invalid', '/branches/new', createButtonState('Enregistrer')),
   createCapture('branch-edit', '/branches/:branchId/edit'),
   createCapture('workers', '?tab=workers'),
-  createCapture('worker', '?tab=workers', {
-    ...PHONE_STATE,
-    ...createButtonState('Andrianampoinimerina'),
+  createCapture('worker', '/workers/:userId', {
+    path: async () => `/staff/administration/workers/${(await signInDemoAccount('marie')).user.id}`,
+    hasQueryStates: true,
   }),
   createCapture('move-sheet', '?tab=workers', createButtonState('Changer d’agence')),
-  createCapture('audit', '/audit'),
+  createCapture('audit', '/audit', { hasQueryStates: true }),
   createCapture('audit-actor', '/audit?actorId=:userId', PHONE_STATE),
   createCapture('audit-empty', '/audit?subjectUserId=:userId', PHONE_STATE),
   createCapture('audit-sheet', '/audit?actorId=:userId', createButtonState('Invitation envoyée')),
+  createCapture('permission-denied', '', { account: 'staff', isState: true }),
 ]);

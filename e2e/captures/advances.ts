@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, pressButton } from '../support/open-app';
 
 function defineAdvancePath(status) {
@@ -8,7 +8,7 @@ function defineAdvancePath(status) {
   };
 }
 
-captureScreens('advances', [
+export const advancesCaptures = defineCaptures('advances', [
   { name: 'request', account: 'temp', path: '/advances/new', hasQueryStates: true },
   {
     name: 'request-too-high',
@@ -28,11 +28,17 @@ captureScreens('advances', [
       await page.getByText('Demande envoyée').waitFor();
     },
   },
-  { name: 'tab', account: 'temp', path: '/pay?tab=advances' },
+  { name: 'tab', hasQueryStates: true, account: 'temp', path: '/pay?tab=advances' },
   { name: 'tab-approved', account: 'marie', path: '/pay?tab=advances', isState: true },
   { name: 'tab-requested', account: 'nabil', path: '/pay?tab=advances', isState: true },
   { name: 'tab-empty', account: 'paul', path: '/pay?tab=advances', isState: true },
-  { name: 'status', account: 'lea', path: defineAdvancePath('requested') },
+  {
+    name: 'status',
+    route: '/advances/[id]',
+    hasQueryStates: true,
+    account: 'lea',
+    path: defineAdvancePath('requested'),
+  },
   { name: 'status-refused', account: 'temp', path: defineAdvancePath('refused'), isState: true },
   {
     name: 'cancel-sheet',
@@ -43,10 +49,12 @@ captureScreens('advances', [
   },
 ]);
 
-captureScreens('advances-staff', [
-  { name: 'queue', account: 'staff', path: '/staff/advances' },
+export const advancesStaffCaptures = defineCaptures('advances-staff', [
+  { name: 'queue', hasQueryStates: true, account: 'staff', path: '/staff/advances' },
   {
     name: 'review',
+    route: '/staff/advances/[id]',
+    hasQueryStates: true,
     account: 'staff',
     async path({ client }) {
       const { items } = await client.listStaffAdvances({ query: { stage: 'requested' } });

@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pickFiles, pressButton } from '../support/open-app';
 
 const HTML_FILE = {
@@ -14,11 +14,17 @@ function createApplicationPath(status) {
   };
 }
 
-captureScreens('applications', [
+export const applicationsCaptures = defineCaptures('applications', [
   { name: 'list', account: 'sofia', path: '/applications', hasQueryStates: true },
   { name: 'list-empty', account: 'emma', path: '/applications', isState: true },
   { name: 'list-long-title', account: 'marie', path: '/applications', isState: true },
-  { name: 'viewed', account: 'sofia', path: createApplicationPath('viewed'), hasQueryStates: true },
+  {
+    name: 'viewed',
+    route: '/applications/[id]',
+    account: 'sofia',
+    path: createApplicationPath('viewed'),
+    hasQueryStates: true,
+  },
   { name: 'interview', account: 'sofia', path: createApplicationPath('interview'), isState: true },
   { name: 'accepted', account: 'julien', path: createApplicationPath('accepted'), isState: true },
   { name: 'rejected', account: 'sofia', path: createApplicationPath('rejected'), isState: true },
@@ -52,11 +58,32 @@ captureScreens('applications', [
       await page.getByText(/Ce format n’est pas accepté/).waitFor();
     },
   },
+  {
+    name: 'cv-discard-sheet',
+    account: 'sofia',
+    path: '/cv',
+    isState: true,
+    async interact(page) {
+      await page.context().setOffline(true);
+      await pickFiles(page, 'Importer un nouveau CV', [HTML_FILE]);
+      await pressButton(page, 'Abandonner');
+    },
+  },
+  {
+    name: 'cv-viewer',
+    account: 'sofia',
+    route: '/files/[id]',
+    hasQueryStates: true,
+    async path({ client }) {
+      const { id, fileName, contentType } = (await client.listCvs()).items[0].file;
+      return `/files/${id}?${new URLSearchParams({ fileName, contentType })}`;
+    },
+  },
 ]);
 
 const INBOX = { account: 'staff', path: '/staff/applications' };
 
-captureScreens('applications-staff', [
+export const applicationsStaffCaptures = defineCaptures('applications-staff', [
   { ...INBOX, name: 'inbox', hasQueryStates: true },
   { ...INBOX, name: 'inbox-closed', path: '/staff/applications?state=closed', isState: true },
   {
@@ -68,6 +95,8 @@ captureScreens('applications-staff', [
   {
     ...INBOX,
     name: 'detail',
+    route: '/staff/applications/[id]',
+    hasQueryStates: true,
     path: async ({ client }) =>
       `/staff/applications/${(await client.listStaffApplications({ query: {} })).items[0].id}`,
   },

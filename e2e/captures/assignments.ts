@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pressButton, signInDemoAccount } from '../support/open-app';
 
 function defineAssignmentPath(prefix, status) {
@@ -21,11 +21,17 @@ async function pickDate(page, label, date) {
 const getEvaluationPath = defineAssignmentPath('/evaluations/new?assignmentId=', 'ended');
 const getPlannedStaffPath = defineStaffPath('/staff/assignments/', 'temp', 'planned');
 
-captureScreens('assignments', [
+export const assignmentsCaptures = defineCaptures('assignments', [
   { name: 'list', account: 'temp', path: '/assignments', hasQueryStates: true },
   { name: 'list-long-names', account: 'marie', path: '/assignments', isState: true },
   { name: 'list-ending', account: 'lea', path: '/assignments', isState: true },
-  { name: 'detail', account: 'temp', path: defineAssignmentPath('/assignments/', 'active') },
+  {
+    name: 'detail',
+    route: '/assignments/[id]',
+    hasQueryStates: true,
+    account: 'temp',
+    path: defineAssignmentPath('/assignments/', 'active'),
+  },
   {
     name: 'detail-evaluated',
     account: 'marie',
@@ -34,6 +40,8 @@ captureScreens('assignments', [
   },
   {
     name: 'evaluation',
+    route: '/evaluations/new',
+    hasQueryStates: true,
     account: 'temp',
     path: getEvaluationPath,
     async interact(page) {
@@ -56,8 +64,8 @@ captureScreens('assignments', [
   { name: 'evaluation-closed', account: 'lea', path: getEvaluationPath, isState: true },
 ]);
 
-captureScreens('assignments-staff', [
-  { name: 'list', account: 'staff', path: '/staff/assignments' },
+export const assignmentsStaffCaptures = defineCaptures('assignments-staff', [
+  { name: 'list', hasQueryStates: true, account: 'staff', path: '/staff/assignments' },
   { name: 'new', account: 'staff', path: '/staff/assignments/new' },
   {
     name: 'new-invalid',
@@ -73,7 +81,14 @@ captureScreens('assignments-staff', [
     name: 'edit',
     account: 'staff',
     path: defineStaffPath('/staff/assignments/edit?id=', 'temp', 'active'),
-    isState: true,
+    route: '/staff/assignments/edit',
+  },
+  {
+    name: 'detail',
+    account: 'staff',
+    path: defineStaffPath('/staff/assignments/', 'marie', 'active'),
+    route: '/staff/assignments/[id]',
+    hasQueryStates: true,
   },
   {
     name: 'cancel-sheet',
@@ -101,8 +116,13 @@ captureScreens('assignments-staff', [
       await getControl(page, 'button', 'Continuer quand même').waitFor();
     },
   },
-  { name: 'evaluations', account: 'staff', path: '/staff/evaluations' },
-  { name: 'client-evaluations', account: 'staff', path: '/staff/evaluations/cartonnages-valdor' },
+  { name: 'evaluations', hasQueryStates: true, account: 'staff', path: '/staff/evaluations' },
+  {
+    name: 'client-evaluations',
+    hasQueryStates: true,
+    account: 'staff',
+    path: '/staff/evaluations/cartonnages-valdor',
+  },
   {
     name: 'evaluations-empty',
     account: 'otherBranchStaff',

@@ -1,10 +1,10 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pressButton } from '../support/open-app';
 
 const NEW_CV = { account: 'candidate', path: '/cv-builder' };
 const SAVED_CV = { account: 'marie', path: '/cv-builder' };
 
-captureScreens('cv-builder', [
+export const cvBuilderCaptures = defineCaptures('cv-builder', [
   { name: 'entry', account: 'candidate', path: '/cv', isState: true },
   { name: 'entry-with-cv', account: 'temp', path: '/cv', isState: true },
   { ...NEW_CV, name: 'new', hasQueryStates: true },
@@ -57,6 +57,15 @@ captureScreens('cv-builder', [
     async interact(page) {
       await pressButton(page, 'Enregistrer mon CV');
       await getControl(page, 'button', 'Terminer').waitFor();
+    },
+  },
+  {
+    ...SAVED_CV,
+    name: 'remove-sheet',
+    isState: true,
+    async interact(page) {
+      await pressButton(page, /^Conducteur de ligne/);
+      await pressButton(page, 'Retirer du CV');
     },
   },
 ]);

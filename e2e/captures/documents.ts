@@ -1,8 +1,9 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect } from '@playwright/test';
 
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pickFiles, pressButton, VIEWPORTS } from '../support/open-app';
+import { overrideResponse } from '../support/override-response';
 
 const MEDICAL_SCREEN = { account: 'candidate', path: '/documents/medical' };
 const STAFF_SCREEN = { account: 'staff', path: '/staff/documents' };
@@ -27,7 +28,7 @@ function getReviewPath(firstName, pathPrefix) {
   };
 }
 
-captureScreens('documents', [
+export const documentsCaptures = defineCaptures('documents', [
   { name: 'list', account: 'candidate', path: '/documents', hasQueryStates: true },
   { name: 'list-empty', account: 'emma', path: '/documents', isState: true },
   { name: 'list-complete', account: 'marie', path: '/documents', isState: true },
@@ -59,7 +60,7 @@ captureScreens('documents', [
     ...MEDICAL_SCREEN,
     name: 'camera-landscape-card',
     isState: true,
-    contextOptions: { viewport: VIEWPORTS.tabletLandscape },
+    viewport: VIEWPORTS.tabletLandscape,
     async interact(page) {
       await takePhotos(page, 1);
       await pressButton(page, 'Cadrer une carte');
@@ -120,9 +121,18 @@ captureScreens('documents', [
       await page.getByText('En attente d’envoi').waitFor();
     },
   },
+  {
+    ...MEDICAL_SCREEN,
+    name: 'delete-page-sheet',
+    isState: true,
+    async interact(page) {
+      await openPageReview(page);
+      await pressButton(page, 'Supprimer');
+    },
+  },
 ]);
 
-captureScreens('document-review', [
+export const documentReviewCaptures = defineCaptures('document-review', [
   { ...STAFF_SCREEN, name: 'queue', hasQueryStates: true },
   {
     ...STAFF_SCREEN,
@@ -158,13 +168,25 @@ captureScreens('document-review', [
     isState: true,
     interact: (page) => getControl(page, 'tab', 'Traités').click(),
   },
-  { ...STAFF_SCREEN, name: 'detail', path: getReviewPath('Thomas', '/staff/documents/') },
+  {
+    ...STAFF_SCREEN,
+    name: 'detail',
+    route: '/staff/documents/[id]',
+    hasQueryStates: true,
+    path: getReviewPath('Thomas', '/staff/documents/'),
+  },
   {
     ...STAFF_SCREEN,
     name: 'reject-sheet',
     path: getReviewPath('Thomas', '/staff/documents/'),
     isState: true,
-    contextOptions: { viewport: VIEWPORTS.phone },
+    viewport: VIEWPORTS.phone,
     interact: (page) => pressButton(page, 'Refuser'),
+  },
+  {
+    ...STAFF_SCREEN,
+    name: 'queue-empty',
+    isState: true,
+    preparePage: overrideResponse('/staff/documents*', { items: [] }),
   },
 ]);

@@ -1,5 +1,6 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { getControl, pressButton } from '../support/open-app';
+import { overrideResponse } from '../support/override-response';
 
 async function getPersonId({ client }, query) {
   return (await client.listPeople({ query: { query } })).items[0].id;
@@ -8,38 +9,45 @@ async function getPersonId({ client }, query) {
 const getMalikPath = async (session) =>
   `/staff/people?selectedId=${await getPersonId(session, 'Malik')}`;
 
-captureScreens('home', [
+export const homeCaptures = defineCaptures('home', [
   { name: 'candidate', account: 'candidate', path: '/', hasQueryStates: true },
   { name: 'candidate-new', account: 'emma', path: '/', isState: true },
   { name: 'candidate-ready', account: 'julien', path: '/', isState: true },
-  { name: 'worker', account: 'temp', path: '/' },
-  { name: 'worker-long-names', account: 'marie', path: '/', isState: true },
+  { name: 'worker', account: 'temp', path: '/', hasQueryStates: true },
+  { name: 'worker-long-names', account: 'marie', path: '/start' },
   { name: 'worker-planned', account: 'paul', path: '/', isState: true },
   {
     name: 'update-required',
     path: '/update-required',
-    isState: true,
-    preparePage: (page) =>
-      page.route('**/v1/config', async (route) => {
-        const response = await route.fetch();
-        await route.fulfill({
-          response,
-          json: { ...(await response.json()), minimumAppVersion: '99.0.0' },
-        });
-      }),
+    preparePage: overrideResponse('/config', { minimumAppVersion: '99.0.0' }),
     interact: (page) => getControl(page, 'button', 'Mettre à jour').waitFor(),
   },
 ]);
 
-captureScreens('today', [
+export const todayCaptures = defineCaptures('today', [
   { name: 'today', account: 'staff', path: '/staff', hasQueryStates: true },
   { name: 'today-empty', account: 'otherBranchStaff', path: '/staff', isState: true },
+  {
+    name: 'advance-sheet',
+    account: 'staff',
+    path: '/staff',
+    isState: true,
+    interact: (page) => pressButton(page, /^Accorder, Léa/),
+  },
 ]);
 
-captureScreens('people', [
-  { name: 'people', account: 'staff', path: getMalikPath, hasQueryStates: true },
+export const peopleCaptures = defineCaptures('people', [
+  {
+    name: 'people',
+    route: '/staff/people',
+    account: 'staff',
+    path: getMalikPath,
+    hasQueryStates: true,
+  },
   {
     name: 'person',
+    route: '/staff/people/[id]',
+    hasQueryStates: true,
     account: 'staff',
     path: async (session) => `/staff/people/${await getPersonId(session, 'Marie')}`,
   },

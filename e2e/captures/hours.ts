@@ -1,11 +1,11 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pressButton, signInDemoAccount } from '../support/open-app';
 
 async function getKarimTimesheetPath() {
   return `/staff/time-entries/${(await signInDemoAccount('karim')).user.id}`;
 }
 
-captureScreens('hours', [
+export const hoursCaptures = defineCaptures('hours', [
   { name: 'week', account: 'temp', path: '/hours', hasQueryStates: true },
   { name: 'correction', account: 'temp', path: '/hours?date=2026-12-31', isState: true },
   { name: 'over-limit', account: 'karim', path: '/hours', isState: true },
@@ -35,11 +35,27 @@ captureScreens('hours', [
     isState: true,
     interact: (page) => pressButton(page, /19:30/),
   },
+  {
+    name: 'delete-sheet',
+    account: 'karim',
+    path: '/hours',
+    isState: true,
+    async interact(page) {
+      await pressButton(page, /19:30/);
+      await pressButton(page, 'Supprimer ces heures');
+    },
+  },
 ]);
 
-captureScreens('hours-staff', [
-  { name: 'queue', account: 'staff', path: '/staff/time-entries' },
-  { name: 'timesheet', account: 'staff', path: getKarimTimesheetPath },
+export const hoursStaffCaptures = defineCaptures('hours-staff', [
+  { name: 'queue', hasQueryStates: true, account: 'staff', path: '/staff/time-entries' },
+  {
+    name: 'timesheet',
+    route: '/staff/time-entries/[id]',
+    hasQueryStates: true,
+    account: 'staff',
+    path: getKarimTimesheetPath,
+  },
   {
     name: 'bulk-sheet',
     account: 'staff',
@@ -53,5 +69,23 @@ captureScreens('hours-staff', [
     path: getKarimTimesheetPath,
     isState: true,
     interact: (page) => pressButton(page, /19:30/),
+  },
+  {
+    name: 'entry-sheet',
+    account: 'staff',
+    path: getKarimTimesheetPath,
+    isState: true,
+    interact: (page) => pressButton(page, 'Saisir des heures'),
+  },
+  {
+    name: 'refusal-invalid',
+    account: 'staff',
+    path: getKarimTimesheetPath,
+    isState: true,
+    async interact(page) {
+      await pressButton(page, /19:30/);
+      await pressButton(page, 'Refuser ces heures');
+      await pressButton(page, 'Refuser et prévenir');
+    },
   },
 ]);

@@ -1,9 +1,9 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pressButton } from '../support/open-app';
 
 const MAP = { account: 'candidate', path: '/map' };
 
-captureScreens('map', [
+export const mapCaptures = defineCaptures('map', [
   { ...MAP, name: 'overview', hasQueryStates: true },
   {
     ...MAP,

@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, pressButton } from '../support/open-app';
 
 async function getThreadId({ client }, firstName) {
@@ -6,7 +6,7 @@ async function getThreadId({ client }, firstName) {
   return items.find((thread) => thread.firstName === firstName).id;
 }
 
-captureScreens('messages', [
+export const messagesCaptures = defineCaptures('messages', [
   { name: 'thread', account: 'temp', path: '/messages', hasQueryStates: true },
   {
     name: 'thread-empty',
@@ -35,6 +35,7 @@ captureScreens('messages', [
   },
   {
     name: 'staff-inbox',
+    route: '/staff/messages',
     account: 'staff',
     path: async (session) => `/staff/messages?selectedId=${await getThreadId(session, 'Sofia')}`,
     hasQueryStates: true,
@@ -47,6 +48,8 @@ captureScreens('messages', [
   },
   {
     name: 'staff-thread',
+    route: '/staff/messages/[id]',
+    hasQueryStates: true,
     account: 'staff',
     path: async (session) => `/staff/messages/${await getThreadId(session, 'Marie-Clémentine')}`,
   },

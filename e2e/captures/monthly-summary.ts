@@ -1,9 +1,9 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pressButton } from '../support/open-app';
 
 const path = '/monthly-summary';
 
-captureScreens('monthly-summary', [
+export const monthlySummaryCaptures = defineCaptures('monthly-summary', [
   { name: 'month', account: 'temp', path, hasQueryStates: true },
   {
     name: 'unapproved-hours',

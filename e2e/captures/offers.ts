@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pressButton, signInDemoAccount } from '../support/open-app';
 
 function createOfferPath(keyword) {
@@ -20,7 +20,7 @@ function createSearch(keyword, expectedText) {
 
 const OFFER_LIST = { account: 'candidate', path: '/offers' };
 
-captureScreens('offers', [
+export const offersCaptures = defineCaptures('offers', [
   { ...OFFER_LIST, name: 'list', hasQueryStates: true },
   {
     ...OFFER_LIST,
@@ -68,6 +68,7 @@ captureScreens('offers', [
   },
   {
     name: 'detail',
+    route: '/offers/[id]',
     account: 'julien',
     path: createOfferPath('préparateur saint-priest'),
     hasQueryStates: true,
@@ -107,7 +108,7 @@ captureScreens('offers', [
   },
 ]);
 
-captureScreens('offers-staff', [
+export const offersStaffCaptures = defineCaptures('offers-staff', [
   { name: 'list', account: 'staff', path: '/staff/offers', hasQueryStates: true },
   {
     name: 'list-empty',
@@ -115,7 +116,13 @@ captureScreens('offers-staff', [
     path: '/staff/offers?status=closed',
     isState: true,
   },
-  { name: 'detail', account: 'staff', path: createStaffOfferPath() },
+  {
+    name: 'detail',
+    route: '/staff/offers/[id]',
+    hasQueryStates: true,
+    account: 'staff',
+    path: createStaffOfferPath(),
+  },
   {
     name: 'close-sheet',
     account: 'staff',
@@ -123,8 +130,19 @@ captureScreens('offers-staff', [
     isState: true,
     interact: (page) => pressButton(page, 'Clôturer'),
   },
-  { name: 'edit', account: 'staff', path: createStaffOfferPath('/edit') },
-  { name: 'duplicate', account: 'staff', path: createStaffOfferPath('/duplicate'), isState: true },
+  {
+    name: 'edit',
+    route: '/staff/offers/[id]/edit',
+    account: 'staff',
+    path: createStaffOfferPath('/edit'),
+  },
+  {
+    name: 'duplicate',
+    account: 'staff',
+    path: createStaffOfferPath('/duplicate'),
+    route: '/staff/offers/[id]/duplicate',
+  },
+  { name: 'new', account: 'staff', path: '/staff/offers/new' },
   {
     name: 'new-invalid',
     account: 'staff',

@@ -1,11 +1,12 @@
 import { createStatementPdf } from '../../dev/server/src/demo/create-statement-pdf';
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { getControl, pickFiles, pressButton } from '../support/open-app';
+import { overrideResponse } from '../support/override-response';
 
-captureScreens('pay-documents', [
+export const payDocumentsCaptures = defineCaptures('pay-documents', [
   { name: 'payslips', account: 'temp', path: '/pay', hasQueryStates: true },
   { name: 'payslips-empty', account: 'paul', path: '/pay', isState: true },
-  { name: 'certificates', account: 'temp', path: '/pay?tab=certificates' },
+  { name: 'certificates', hasQueryStates: true, account: 'temp', path: '/pay?tab=certificates' },
   { name: 'certificates-empty', account: 'paul', path: '/pay?tab=certificates', isState: true },
   {
     name: 'certificates-requested',
@@ -15,6 +16,7 @@ captureScreens('pay-documents', [
   },
   {
     name: 'viewer',
+    route: '/pay-documents/[id]',
     account: 'temp',
     path: async ({ client }) =>
       `/pay-documents/${(await client.listPayDocuments({ query: { kind: 'payslip' } })).items[0].id}`,
@@ -22,7 +24,7 @@ captureScreens('pay-documents', [
   },
 ]);
 
-captureScreens('staff-pay', [
+export const staffPayCaptures = defineCaptures('staff-pay', [
   { name: 'list', account: 'staff', path: '/staff/pay', hasQueryStates: true },
   { name: 'list-empty', account: 'otherBranchStaff', path: '/staff/pay', isState: true },
   {
@@ -59,7 +61,7 @@ captureScreens('staff-pay', [
 const getBenefitPath = async ({ client }) =>
   `/staff/benefits/${(await client.listBenefits()).items[0].id}`;
 
-captureScreens('benefits', [
+export const benefitsCaptures = defineCaptures('benefits', [
   { name: 'benefits', account: 'temp', path: '/benefits', hasQueryStates: true },
   {
     name: 'benefits-threshold',
@@ -73,13 +75,10 @@ captureScreens('benefits', [
     account: 'paul',
     path: '/benefits',
     isState: true,
-    preparePage: (page) =>
-      page.route('**/v1/benefits', async (route) =>
-        route.fulfill({ response: await route.fetch(), json: { items: [], approvedMinutes: 0 } }),
-      ),
+    preparePage: overrideResponse('/benefits', { items: [], approvedMinutes: 0 }),
   },
-  { name: 'staff-list', account: 'staff', path: '/staff/benefits' },
-  { name: 'staff-editor', account: 'staff', path: getBenefitPath },
+  { name: 'staff-list', hasQueryStates: true, account: 'staff', path: '/staff/benefits' },
+  { name: 'staff-editor', route: '/staff/benefits/[id]', account: 'staff', path: getBenefitPath },
   {
     name: 'staff-delete-sheet',
     account: 'staff',
@@ -94,4 +93,5 @@ captureScreens('benefits', [
     isState: true,
     interact: (page) => pressButton(page, 'Enregistrer'),
   },
+  { name: 'staff-new', account: 'staff', path: '/staff/benefits/new' },
 ]);

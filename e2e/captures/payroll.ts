@@ -1,29 +1,30 @@
 import { addCalendarDays } from '@relais/contracts';
 
 import { createPayrollPdf } from '../../dev/server/src/demo/create-payroll-pdf';
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pickFiles, pressButton } from '../support/open-app';
+import { overrideResponse } from '../support/override-response';
 
 const getDemoImport = async ({ client }) =>
   client.getPayImport({ params: (await client.listPayImports()).items[0] });
 const getImportPath = async (session) => `/staff/pay/imports/${(await getDemoImport(session)).id}`;
 
-/** Shows a state that the shared demo database holds too briefly, or must not reach. */
-function overrideImport(fields) {
-  return (page) =>
-    page.route('**/v1/staff/*-imports/*', async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-    });
-}
+const overrideImport = (fields) => overrideResponse('/staff/*-imports/*', fields);
 
 const IMPORT_STATE = { account: 'staff', path: getImportPath, isState: true };
 
-captureScreens('pay-import', [
+export const payImportCaptures = defineCaptures('pay-import', [
   { name: 'new', account: 'staff', path: '/staff/pay/imports/new' },
-  { name: 'review', account: 'staff', path: getImportPath, hasQueryStates: true },
+  {
+    name: 'review',
+    route: '/staff/pay/imports/[id]',
+    account: 'staff',
+    path: getImportPath,
+    hasQueryStates: true,
+  },
   {
     name: 'item',
+    route: '/staff/pay/imports/[id]/[itemId]',
     account: 'staff',
     async path(session) {
       const { id, items } = await getDemoImport(session);
@@ -80,6 +81,19 @@ captureScreens('pay-import', [
     name: 'published',
     preparePage: overrideImport({ status: 'published', publishedCount: 45, items: [] }),
   },
+  {
+    ...IMPORT_STATE,
+    name: 'worker-sheet',
+    interact: (page) => pressButton(page, 'Choisir un intérimaire'),
+  },
+  {
+    ...IMPORT_STATE,
+    name: 'matched-rows',
+    async interact(page) {
+      await page.getByText(/^À corriger/).hover();
+      await page.mouse.wheel(0, 400);
+    },
+  },
 ]);
 
 async function createHoursImportPath({ client }) {
@@ -117,10 +131,12 @@ async function createHoursImportPath({ client }) {
 
 const HOURS_STATE = { account: 'staff', path: createHoursImportPath, isState: true };
 
-captureScreens('hours-import', [
+export const hoursImportCaptures = defineCaptures('hours-import', [
   { name: 'new', account: 'staff', path: '/staff/time-entries/imports/new' },
   {
     name: 'review',
+    route: '/staff/time-entries/imports/[id]',
+    hasQueryStates: true,
     account: 'staff',
     path: createHoursImportPath,
     interact: (page) => page.getByText(/^À corriger dans le fichier/).waitFor(),
@@ -137,10 +153,11 @@ captureScreens('hours-import', [
   { ...HOURS_STATE, name: 'published', preparePage: overrideImport({ status: 'published' }) },
 ]);
 
-captureScreens('payroll-tools', [
+export const payrollToolsCaptures = defineCaptures('payroll-tools', [
   { name: 'exports', account: 'staff', path: '/staff/pay/exports', hasQueryStates: true },
   {
     name: 'extension',
+    hasQueryStates: true,
     account: 'staff',
     path: '/staff/assignments/extend',
     interact: (page) => pressButton(page, /^Fin sous/),

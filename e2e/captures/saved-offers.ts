@@ -1,6 +1,6 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 
-captureScreens('saved-offers', [
+export const savedOffersCaptures = defineCaptures('saved-offers', [
   { name: 'list', account: 'candidate', path: '/saved', hasQueryStates: true },
   { name: 'list-long-titles', account: 'marie', path: '/saved', isState: true },
   { name: 'list-empty', account: 'emma', path: '/saved', isState: true },

@@ -1,9 +1,9 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { pressButton } from '../support/open-app';
 
 const ALERT_LIST = { account: 'candidate', path: '/saved?tab=alerts' };
 
-captureScreens('search-alerts', [
+export const searchAlertsCaptures = defineCaptures('search-alerts', [
   { ...ALERT_LIST, name: 'list', hasQueryStates: true },
   { ...ALERT_LIST, name: 'list-long-titles', account: 'marie', isState: true },
   { ...ALERT_LIST, name: 'list-empty', account: 'emma', isState: true },
@@ -21,6 +21,8 @@ captureScreens('search-alerts', [
   },
   {
     name: 'search',
+    route: '/search-alerts/[id]',
+    hasQueryStates: true,
     account: 'candidate',
     path: async ({ client }) => `/search-alerts/${(await client.listSearchAlerts()).items[0].id}`,
   },

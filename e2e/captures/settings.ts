@@ -1,4 +1,4 @@
-import { captureScreens } from '../support/capture-screens';
+import { defineCaptures } from '../support/captures';
 import { fillField, getControl, pressButton, signInDemoAccount } from '../support/open-app';
 
 const SETTINGS_STATE = { account: 'temp', path: '/settings', isState: true };
@@ -8,8 +8,8 @@ async function addSecondDevice() {
   return '/settings/devices';
 }
 
-captureScreens('settings', [
-  { name: 'worker', account: 'temp', path: '/settings' },
+export const settingsCaptures = defineCaptures('settings', [
+  { name: 'worker', hasQueryStates: true, account: 'temp', path: '/settings' },
   {
     name: 'worker-end',
     ...SETTINGS_STATE,
@@ -19,7 +19,13 @@ captureScreens('settings', [
   { name: 'language', ...SETTINGS_STATE, interact: (page) => pressButton(page, /^Langue/) },
   { name: 'appearance', ...SETTINGS_STATE, interact: (page) => pressButton(page, /^Apparence/) },
   { name: 'password', account: 'temp', path: '/settings/password' },
-  { name: 'devices', account: 'hugo', path: addSecondDevice, hasQueryStates: true },
+  {
+    name: 'devices',
+    route: '/settings/devices',
+    account: 'hugo',
+    path: addSecondDevice,
+    hasQueryStates: true,
+  },
   {
     name: 'device-sheet',
     account: 'hugo',
@@ -46,7 +52,43 @@ captureScreens('settings', [
     interact: (page) => pressButton(page, 'Supprimer mes données'),
   },
   { name: 'deletion', account: 'temp', path: '/settings/deletion' },
-  { name: 'deletion-pending', account: 'elodie', path: '/' },
+  { name: 'deletion-pending', account: 'elodie', path: '/deletion-pending' },
+  {
+    name: 'password-invalid',
+    account: 'temp',
+    path: '/settings/password',
+    isState: true,
+    interact: (page) => pressButton(page, 'Enregistrer'),
+  },
+  {
+    name: 'deletion-invalid',
+    account: 'temp',
+    path: '/settings/deletion',
+    isState: true,
+    interact: (page) => pressButton(page, 'Confirmer la suppression'),
+  },
+  { name: 'long-names', ...SETTINGS_STATE, account: 'marie' },
+  {
+    name: 'push-denied',
+    ...SETTINGS_STATE,
+    preparePage: (page) =>
+      page.evaluate(() => localStorage.setItem('preview-push-permission', 'denied')),
+    interact: (page) => page.getByText('Notifications désactivées').waitFor(),
+  },
+  {
+    name: 'sign-out-sheet',
+    account: 'nabil',
+    path: '/messages',
+    isState: true,
+    async interact(page) {
+      await page.context().setOffline(true);
+      await fillField(page, 'Votre message', 'Je passe demain.');
+      await pressButton(page, 'Envoyer');
+      await getControl(page, 'tab', 'Accueil').click();
+      await pressButton(page, /réglages/i);
+      await pressButton(page, 'Me déconnecter');
+    },
+  },
 ]);
 
 async function submitStaffCredentials(page) {
@@ -68,8 +110,14 @@ function createTotpCapture(name, code) {
   };
 }
 
-captureScreens('staff-sign-in', [
+export const staffSignInCaptures = defineCaptures('staff-sign-in', [
   createTotpCapture('enrolment', 'totp_enrolment_required'),
   createTotpCapture('code', 'totp_required'),
   { name: 'invitation', path: '/accept-invitation' },
+  {
+    name: 'invitation-invalid',
+    path: '/accept-invitation',
+    isState: true,
+    interact: (page) => pressButton(page, 'Activer mon accès'),
+  },
 ]);

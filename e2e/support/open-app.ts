@@ -24,8 +24,8 @@ export async function signInDemoAccount(account) {
   return { ...authResult, client: createClient(authResult.accessToken) };
 }
 
-/** Opens the preview on the server's clock, signed in when `session` is given. */
-export async function openApp(page, { session, path = '/', locale } = {}) {
+/** The preview's localStorage items, signed in when `session` is given. */
+export function buildStorageItems({ session, locale }) {
   const items = { 'preview-api-url': process.env.API_URL };
   if (locale) items.preferences = JSON.stringify({ version: 1, state: { locale } });
   if (session) {
@@ -35,11 +35,19 @@ export async function openApp(page, { session, path = '/', locale } = {}) {
     });
     items['auth-user'] = JSON.stringify(session.user);
   }
+  return items;
+}
+
+/** Sets the page's clock to the server's. */
+export function synchronizeClock(page) {
+  return page.clock.setSystemTime(Date.now() + Number(process.env.CLOCK_OFFSET_MS));
+}
+
+export async function openApp(page, { session, path = '/' } = {}) {
   await page.addInitScript((initialItems) => {
     if (location.protocol === 'http:' && localStorage.length === 0)
       Object.assign(localStorage, initialItems);
-  }, items);
-  await page.clock.setSystemTime(Date.now() + Number(process.env.CLOCK_OFFSET_MS));
+  }, buildStorageItems({ session }));
   await page.goto(process.env.PREVIEW_URL + path);
 }
 

@@ -58,6 +58,8 @@ export async function checkAccessibility(page, captureName) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .disableRules(['scrollable-region-focusable'])
+    // react-native-web removes the role of a sheet that another sheet covers.
+    .exclude('[aria-modal]:not([role])')
     .setLegacyMode()
     .analyze();
   const findings = violations

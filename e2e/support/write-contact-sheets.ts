@@ -4,10 +4,11 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { SCREENSHOT_DIRECTORY } from './capture-screens';
+import { SCREENSHOT_DIRECTORY } from './capture-variants';
 
-const SHEET_WIDTH = 2840;
-const MAX_SHEET_HEIGHT = 2150;
+const SHEET_WIDTH = 3250;
+const MAX_SHEET_HEIGHT = 2660;
+const MAX_IMAGE_SIZE = { width: 794, height: 844 };
 const GAP = 14;
 const LABEL_HEIGHT = 26;
 
@@ -31,8 +32,9 @@ function arrangeSheets(images) {
 }
 
 function writeSheet(images, outputPath) {
-  const height = Math.max(...images.map((image) => image.top + LABEL_HEIGHT + image.height)) + GAP;
-  const layers = images.flatMap(({ filePath, label, width, left, top }) => [
+  const sheetHeight =
+    Math.max(...images.map((image) => image.top + LABEL_HEIGHT + image.height)) + GAP;
+  const layers = images.flatMap(({ pixels, channels, label, width, height, left, top }) => [
     {
       input: Buffer.from(
         `<svg width="${width}" height="${LABEL_HEIGHT}"><text y="20" font-size="18" font-family="sans-serif">${label}</text></svg>`,
@@ -40,9 +42,11 @@ function writeSheet(images, outputPath) {
       left,
       top,
     },
-    { input: filePath, left, top: top + LABEL_HEIGHT },
+    { input: pixels, raw: { width, height, channels }, left, top: top + LABEL_HEIGHT },
   ]);
-  return sharp({ create: { width: SHEET_WIDTH, height, channels: 3, background: '#CFCABB' } })
+  return sharp({
+    create: { width: SHEET_WIDTH, height: sheetHeight, channels: 3, background: '#CFCABB' },
+  })
     .composite(layers)
     .toFile(outputPath);
 }
@@ -51,13 +55,17 @@ async function readImages(groupDirectory) {
   const fileNames = (await readdir(groupDirectory, { recursive: true }))
     .filter((fileName) => fileName.endsWith('.png'))
     .sort();
-  return Promise.all(
+  const images = await Promise.all(
     fileNames.map(async (fileName) => {
-      const filePath = path.join(groupDirectory, fileName);
-      const { width, height } = await sharp(filePath).metadata();
-      return { filePath, label: fileName.replace('.png', ''), width, height };
+      const { data, info } = await sharp(path.join(groupDirectory, fileName))
+        .resize({ ...MAX_IMAGE_SIZE, fit: 'inside', withoutEnlargement: true })
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      return { ...info, pixels: data, label: fileName.replace('.png', '') };
     }),
   );
+  // Images of one size share their rows, which leaves few gaps.
+  return images.sort((first, second) => second.height - first.height || first.width - second.width);
 }
 
 test('writes the contact sheets of each group', async () => {

@@ -1,5 +1,5 @@
 import { defineCaptures } from '../support/captures';
-import { fillField, getControl, pressButton } from '../support/open-app';
+import { denyPermissions, fillField, getControl, pressButton } from '../support/open-app';
 import { overrideResponse } from '../support/override-response';
 
 export const accountsCaptures = defineCaptures('accounts', [
@@ -148,8 +148,9 @@ export const profileCaptures = defineCaptures('profile', [
     path: '/profile',
     isState: true,
     async interact(page) {
+      await denyPermissions(page);
       await getControl(page, 'switch', /^Offres près de moi/).click();
-      await page.getByText('Position indisponible').scrollIntoViewIfNeeded();
+      await getControl(page, 'button', /^Position indisponible/).scrollIntoViewIfNeeded();
     },
   },
   {

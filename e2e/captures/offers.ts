@@ -1,5 +1,11 @@
 import { defineCaptures } from '../support/captures';
-import { fillField, getControl, pressButton, signInDemoAccount } from '../support/open-app';
+import {
+  denyPermissions,
+  fillField,
+  getControl,
+  pressButton,
+  signInDemoAccount,
+} from '../support/open-app';
 
 function createOfferPath(keyword) {
   return async ({ client }) =>
@@ -62,6 +68,8 @@ export const offersCaptures = defineCaptures('offers', [
     isState: true,
     async interact(page) {
       await pressButton(page, /^Lyon ·/);
+      await getControl(page, 'button', 'Près de moi').waitFor();
+      await denyPermissions(page);
       await pressButton(page, 'Près de moi');
       await page.getByText('Position indisponible').waitFor();
     },

@@ -72,3 +72,8 @@ export async function pickFiles(page, buttonName, files) {
   ]);
   await fileChooser.setFiles(files);
 }
+
+/** Unlike a refused prompt, which the browser remembers, this ends when the page is reset. */
+export function denyPermissions(page) {
+  return page.context().grantPermissions([]);
+}

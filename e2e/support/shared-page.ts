@@ -29,6 +29,7 @@ export async function resetPage(page, { session, locale }) {
   await page.goto(blankUrl);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
+  await page.context().clearPermissions();
   await page.evaluate(async (items) => {
     localStorage.clear();
     Object.assign(localStorage, items);

@@ -89,7 +89,7 @@ export function SignInScreen(): ReactElement {
           label={t('fields.password')}
           isLast
         />
-        <Row justify="space-between" isWrapping style={{ columnGap: 16 }}>
+        <Row justify="space-between" isWrapping style={{ columnGap: 16, rowGap: 24 }}>
           <TextLink
             label={t('forgotPassword.title')}
             onPress={() =>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery } from '../../api';
 import {
   Banner,
+  Button,
   ErrorBanner,
   IconText,
   ListCard,
@@ -58,15 +59,32 @@ function CategorySwitch({
 }
 
 function CategorySwitches(): ReactElement {
-  const { t } = useTranslation('push');
-  const { data: settings, error } = useApiQuery('getPushSettings', undefined, {
+  const { t } = useTranslation(['push', 'common']);
+  const {
+    data: settings,
+    error,
+    refetch,
+  } = useApiQuery('getPushSettings', undefined, {
     isTransient: true,
   });
   const categories = CATEGORIES_BY_ROLE[useCurrentUser().role];
   const isOnline = useIsOnline();
 
   if (!settings && !isOnline) return <IconText text={t('offline')} />;
-  if (!settings) return error ? <ErrorBanner error={error} /> : <ListSkeleton rowCount={3} />;
+  if (!settings && !error) return <ListSkeleton rowCount={3} />;
+  if (!settings) {
+    return (
+      <>
+        <ErrorBanner error={error} />
+        <Button
+          variant="tonal"
+          isCompact
+          label={t('common:retry')}
+          onPress={() => void refetch()}
+        />
+      </>
+    );
+  }
   return (
     <ListCard>
       {categories.map((category) => (

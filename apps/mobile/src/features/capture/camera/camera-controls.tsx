@@ -1,5 +1,6 @@
 import { MAX_DOCUMENT_PAGE_COUNT } from '@relais/contracts';
 import Check from 'lucide-react-native/icons/check';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -11,11 +12,15 @@ import {
   createAnimation,
   DURATIONS_MS,
   Icon,
+  IconButton,
   RADII,
   Row,
   Text,
   Touchable,
+  useIsNarrowWindow,
   useTheme,
+  type ButtonProps,
+  type IconComponent,
 } from '../../../design-system';
 import { PageThumbnail, THUMBNAIL_STYLE } from '../page-thumbnail';
 import type { PageCapture } from '../use-page-capture';
@@ -71,6 +76,20 @@ function PageSlot({
   );
 }
 
+/** Shows its icon alone when the room beside the shutter is too narrow for its label. */
+function SideButton({ icon, ...buttonProps }: ButtonProps & { icon: IconComponent }): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <Row isFlexible justify="center">
+      {isNarrow ? (
+        <IconButton size={56} icon={icon} {...buttonProps} />
+      ) : (
+        <Button isCompact isFlexible {...buttonProps} />
+      )}
+    </Row>
+  );
+}
+
 interface CameraControlsProps {
   capture: PageCapture;
   isShutterEnabled: boolean;
@@ -99,9 +118,7 @@ export function CameraControls({
         </Row>
       )}
       <Row gap={12}>
-        <Row isFlexible>
-          <Button variant="outline" isCompact isFlexible label={t('import')} onPress={onImport} />
-        </Row>
+        <SideButton variant="outline" icon={Upload} label={t('import')} onPress={onImport} />
         <Touchable
           aria-label={t('camera.shutter')}
           disabled={!isShutterEnabled}
@@ -110,16 +127,14 @@ export function CameraControls({
         >
           <Column isFlexible radius="full" fill={isShutterEnabled ? 'text' : 'borderStrong'} />
         </Touchable>
-        <Row isFlexible>
-          <Button
-            isCompact
-            isFlexible
-            label={t('camera.finish')}
-            isDisabled={capture.pages.length === 0}
-            isLoading={isSavingPhoto}
-            onPress={() => capture.openReview(0)}
-          />
-        </Row>
+        <SideButton
+          variant="primary"
+          icon={Check}
+          label={t('camera.finish')}
+          isDisabled={capture.pages.length === 0}
+          isLoading={isSavingPhoto}
+          onPress={() => capture.openReview(0)}
+        />
       </Row>
     </Column>
   );

@@ -43,6 +43,18 @@ it('approves with a corrected expiry date', async () => {
   expect(approvedVersion.expiresAt).toBe('2029-01-07');
 });
 
+it.each([
+  ['button', 'Document suivant'],
+  ['tab', 'Traités'],
+])('asks before the %s %j discards a typed comment', async (role, name) => {
+  await openSecondDocument(TABLET_WINDOW);
+  await fillField('Message pour Inès', 'Elle date de 2019.');
+
+  await pressControl(role, name);
+
+  expect(await screen.findByText('Quitter sans enregistrer ?')).toBeOnTheScreen();
+});
+
 it('asks for a reason before rejecting', async () => {
   await openSecondDocument(TABLET_WINDOW);
 

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { router } from 'expo-router';
 import { AccessibilityInfo, Modal, Pressable, Text, TextInput, View } from 'react-native';
 
+import { openPath } from '../../src/navigation/worker-tabs';
 import { photographPages, sendPhotographedPages } from '../document-actions';
 import { createFakeDevice } from '../fakes/create-fake-device';
 import { openAsWorker } from '../open-as-user';
@@ -59,7 +60,32 @@ describe('sheets', () => {
   });
 });
 
+describe('back button', () => {
+  it('leaves a filled form once the user confirms', async () => {
+    await openAsWorker('/', { workedMinutes: 20 * 60 });
+    await pressButton(/120 €/);
+    await fillField(/^Note pour l’agence/, 'Loyer');
+
+    await pressButton('Retour');
+    await pressButton('Quitter sans enregistrer');
+
+    expect(await screen.findByRole('heading', { name: 'Bonjour Malik' })).toBeOnTheScreen();
+  });
+});
+
 describe('links', () => {
+  it('asks before a link to a tab discards a form under another screen', async () => {
+    await openAsWorker('/advances/new', { workedMinutes: 20 * 60 });
+    await fillField(/^Note pour l’agence/, 'Loyer');
+    act(() => openPath('/cv'));
+    await screen.findByRole('heading', { name: 'Mon CV' });
+
+    act(() => openPath('/messages'));
+    await pressButton('Quitter sans enregistrer');
+
+    expect(await screen.findByText('Écrivez à votre agence')).toBeOnTheScreen();
+  });
+
   it('opens a shared offer from a cold start, above Home', async () => {
     const offer = await server.createOffer();
     await openAsWorker(`/offers/${offer.id}`);

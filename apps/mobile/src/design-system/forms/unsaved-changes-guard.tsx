@@ -1,7 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigationContainerRef, usePathname } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../overlays/confirmation-sheet';
@@ -30,14 +30,27 @@ export function UnsavedChangesGuard({
 }: {
   hasUnsavedChanges: boolean;
 }): ReactElement {
-  const navigation = useNavigation();
+  // A screen's own `dispatch` sets itself as the action's source, which a parent stack rejects.
+  const navigation = useNavigationContainerRef();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setPendingAction(data.action));
+
+  // A link to a tab also removes covered forms, whose sheet shows only once they are uncovered.
+  const isFocused = useIsFocused();
+  const pathname = usePathname();
+  useEffect(() => {
+    if (pendingAction && !isFocused && router.canDismiss()) router.dismiss();
+  }, [pendingAction, isFocused, pathname]);
+
+  function discardChanges(): void {
+    setPendingAction(null);
+    if (pendingAction) navigation.dispatch(pendingAction);
+  }
 
   return (
     <DiscardChangesSheet
       isOpen={pendingAction !== null}
-      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+      onConfirm={discardChanges}
       onClose={() => setPendingAction(null)}
     />
   );

@@ -3,15 +3,10 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  IconButton,
-  SearchField,
-  SegmentedControl,
-  type ListQueryState,
-} from '../../design-system';
+import { EmptyState, IconButton, SearchField, type ListQueryState } from '../../design-system';
 import { QueueList } from '../../navigation/staff/queue-list';
 import type { QueueRowContent } from '../../navigation/staff/queue-row';
+import { QueueTabs } from '../../navigation/staff/queue-tabs';
 import { StaffSplitScreen } from '../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../navigation/staff/use-stable-selection';
 import { openAuditLog } from '../audit/audit-log-screen';
@@ -52,7 +47,7 @@ export function AdministrationList<Item extends { id: string }>({
 
   const toolbar = (
     <>
-      <SegmentedControl
+      <QueueTabs
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}
         onChange={(nextTab) => router.setParams({ tab: nextTab, selectedId: '' })}

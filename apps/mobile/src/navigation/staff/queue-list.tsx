@@ -1,15 +1,9 @@
-import { useRoute } from 'expo-router';
-import { usePreventRemoveContext } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  DiscardChangesSheet,
-  QueryList,
-  QueryRowList,
-  type QueryListProps,
-} from '../../design-system';
+import { QueryList, QueryRowList, type QueryListProps } from '../../design-system';
 import { QueueRow, type QueueRowContent } from './queue-row';
 import type { DetailSelection } from './staff-split-screen';
+import { useDiscardConfirmation } from './use-discard-confirmation';
 import { useStaffLayout } from './use-staff-layout';
 
 const PANE_LIST_STYLE = { paddingHorizontal: 12, paddingTop: 6 };
@@ -29,21 +23,16 @@ export function QueueList<Item extends { id: string }>({
   ...listProps
 }: QueueListProps<Item>): ReactElement {
   const { hasDetailPane } = useStaffLayout();
-  // An UnsavedChangesGuard in the pane marks the route; another selection would discard its input.
-  const hasUnsavedChanges =
-    usePreventRemoveContext().preventedRoutes[useRoute().key]?.preventRemove;
-  const [pendingId, setPendingId] = useState<string>();
-
-  function selectItem(id: string): void {
-    if (hasUnsavedChanges && id !== selection.selectedId) setPendingId(id);
-    else selection.selectItem(id);
-  }
+  const { requestChange, discardSheet } = useDiscardConfirmation(
+    selection.selectItem,
+    selection.selectedId,
+  );
 
   const renderRow = (item: Item): ReactElement => (
     <QueueRow
       {...describeItem(item)}
       isSelected={item.id === selection.selectedId}
-      onPress={() => selectItem(item.id)}
+      onPress={() => requestChange(item.id)}
     />
   );
 
@@ -57,11 +46,7 @@ export function QueueList<Item extends { id: string }>({
         contentContainerStyle={PANE_LIST_STYLE}
         renderItem={({ item }) => renderRow(item)}
       />
-      <DiscardChangesSheet
-        isOpen={pendingId !== undefined}
-        onConfirm={() => pendingId && selection.selectItem(pendingId)}
-        onClose={() => setPendingId(undefined)}
-      />
+      {discardSheet}
     </>
   );
 }

@@ -9,10 +9,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import { Avatar, EmptyState, Row, SegmentedControl, StatusChip } from '../../../design-system';
+import { Avatar, EmptyState, Row, StatusChip } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
 import type { QueueRowContent } from '../../../navigation/staff/queue-row';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen } from '../../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../../navigation/staff/use-stable-selection';
 import { AdvanceStatusChip } from '../advance-status-chip';
@@ -49,7 +50,7 @@ export function AdvanceQueueScreen(): ReactElement {
     <StaffSplitScreen
       section="advances"
       toolbar={
-        <SegmentedControl
+        <QueueTabs
           options={ADVANCE_STAGES.map((value) => ({ value, label: t(`stages.${value}`) }))}
           value={stage}
           onChange={(nextStage) => router.setParams({ stage: nextStage, selectedId: '' })}

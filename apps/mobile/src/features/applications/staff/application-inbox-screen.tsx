@@ -6,16 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery, useApiQuery } from '../../../api';
-import {
-  Avatar,
-  EmptyState,
-  FilterChip,
-  SegmentedControl,
-  StatusChip,
-  useBadgeLabel,
-} from '../../../design-system';
+import { Avatar, EmptyState, FilterChip, StatusChip, useBadgeLabel } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen } from '../../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../../navigation/staff/use-stable-selection';
 import { ApplicationStatusChip } from '../application-status-chip';
@@ -59,7 +53,7 @@ export function ApplicationInboxScreen(): ReactElement {
 
   const toolbar = (
     <>
-      <SegmentedControl
+      <QueueTabs
         options={stateOptions}
         value={state}
         onChange={(value) => router.setParams({ state: value, selectedId: '' })}

@@ -6,16 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  IconButton,
-  Row,
-  SegmentedControl,
-  Text,
-} from '../../../design-system';
+import { Avatar, Button, EmptyState, IconButton, Row, Text } from '../../../design-system';
 import { QueueList } from '../../../navigation/staff/queue-list';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen } from '../../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../../navigation/staff/use-stable-selection';
 import { AssignmentStatusChip } from '../assignment-status-chip';
@@ -51,7 +44,7 @@ export function StaffAssignmentListScreen(): ReactElement {
       }
       toolbar={
         <>
-          <SegmentedControl
+          <QueueTabs
             options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
             value={scope}
             onChange={selectScope}

@@ -12,7 +12,8 @@ export const assignmentsStaffTranslations = defineTranslations({
     created: 'Mission créée. {{firstName}} reçoit une notification.',
     conversionHint:
       'La première mission donne le statut d’intérimaire. Elle demande les cinq pièces obligatoires et une adresse e-mail confirmée.',
-    rateChangeHint: 'Un nouveau taux ne s’applique pas aux heures déjà saisies.',
+    rateChangeHint:
+      'Un nouveau taux s’applique dès aujourd’hui, ou à toute la mission si aucune heure n’est saisie. Les heures saisies gardent leur taux.',
     job: 'Le poste',
     onSite: 'Sur place',
     optional: 'Facultatif',
@@ -55,7 +56,8 @@ export const assignmentsStaffTranslations = defineTranslations({
     created: 'Assignment created. {{firstName}} is being notified.',
     conversionHint:
       'The first assignment makes a candidate a temp worker. It needs the five required documents and a confirmed email address.',
-    rateChangeHint: 'A new rate does not apply to hours already entered.',
+    rateChangeHint:
+      'A new rate applies from today, or to the whole assignment if it has no hours yet. Hours already entered keep their rate.',
     job: 'The job',
     onSite: 'On site',
     optional: 'Optional',

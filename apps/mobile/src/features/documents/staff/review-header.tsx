@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackButton, Column, HeaderBar, IconButton, Row, Text } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
+import { useDiscardConfirmation } from '../../../navigation/staff/use-discard-confirmation';
 import { useStaffLayout } from '../../../navigation/staff/use-staff-layout';
 import { ReviewStatusChip } from './review-status-chip';
 
@@ -25,6 +26,7 @@ export function ReviewHeader({
   const { hasSidebar } = useStaffLayout();
   const { type, label, status, user, uploadedAt } = document;
   const { earlierCount, pendingCount, previousId, nextId } = document.queue;
+  const { requestChange, discardSheet } = useDiscardConfirmation(onSelect, document.id);
 
   const heading = (
     <Column isFlexible>
@@ -53,18 +55,19 @@ export function ReviewHeader({
               icon={ChevronUp}
               label={t('previous')}
               isDisabled={!previousId}
-              onPress={() => previousId && onSelect(previousId)}
+              onPress={() => previousId && requestChange(previousId)}
             />
             <IconButton
               icon={ChevronDown}
               label={t('next')}
               isDisabled={!nextId}
-              onPress={() => nextId && onSelect(nextId)}
+              onPress={() => nextId && requestChange(nextId)}
             />
           </Row>
         )}
       </HeaderBar>
       {!hasSidebar && <HeaderBar>{heading}</HeaderBar>}
+      {discardSheet}
     </>
   );
 }

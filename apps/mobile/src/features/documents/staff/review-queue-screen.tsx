@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import { Avatar, EmptyState, SegmentedControl, useBadgeLabel } from '../../../design-system';
+import { Avatar, EmptyState, useBadgeLabel } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
 import type { QueueRowContent } from '../../../navigation/staff/queue-row';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
 import { useCurrentTime } from '../../../runtime/use-current-time';
 import { DocumentReview } from './document-review-screen';
@@ -63,7 +64,7 @@ export function ReviewQueueScreen(): ReactElement {
     <StaffSplitScreen
       section="documents"
       subtitle={t(`order.${status}`)}
-      toolbar={<SegmentedControl options={tabs} value={status} onChange={changeStatus} />}
+      toolbar={<QueueTabs options={tabs} value={status} onChange={changeStatus} />}
       detail={
         selectedId && (
           <DocumentReview

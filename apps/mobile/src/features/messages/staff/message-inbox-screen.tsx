@@ -8,6 +8,7 @@ import { Avatar, Button, EmptyState, IconButton, StatusChip } from '../../../des
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
 import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
+import { useDiscardConfirmation } from '../../../navigation/staff/use-discard-confirmation';
 import { PersonSheet } from '../../people/staff/person-sheet';
 import { StaffThread } from './staff-thread-screen';
 
@@ -18,6 +19,7 @@ export function MessageInboxScreen(): ReactElement {
   const threadsQuery = useApiListQuery('listMessageThreads', { query: {} });
   const selection = useDetailSelection('/staff/messages');
   const { selectedId, selectItem } = selection;
+  const { requestChange, discardSheet } = useDiscardConfirmation(selectItem, selectedId);
   const newMessageProps = {
     icon: SquarePen,
     label: t('newMessage'),
@@ -54,8 +56,9 @@ export function MessageInboxScreen(): ReactElement {
       <PersonSheet
         isOpen={isChoosingPerson}
         onClose={() => setIsChoosingPerson(false)}
-        onSelect={({ id }) => selectItem(id)}
+        onSelect={({ id }) => requestChange(id)}
       />
+      {discardSheet}
     </StaffSplitScreen>
   );
 }

@@ -5,15 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  SegmentedControl,
-  StatusChip,
-} from '../../../design-system';
+import { Button, EmptyState, IconButton, StatusChip } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen, useDetailSelection } from '../../../navigation/staff/staff-split-screen';
 import { formatWorkplace } from '../format-workplace';
 import { KeywordField } from '../search/keyword-field';
@@ -34,7 +29,7 @@ export function StaffOfferListScreen(): ReactElement {
 
   const toolbar = (
     <>
-      <SegmentedControl
+      <QueueTabs
         options={OFFER_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
         value={status}
         onChange={(value) => router.setParams({ status: value, selectedId: '' })}

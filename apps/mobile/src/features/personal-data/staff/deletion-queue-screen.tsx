@@ -10,10 +10,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiListQuery } from '../../../api';
-import { Avatar, EmptyState, SegmentedControl, StatusChip } from '../../../design-system';
+import { Avatar, EmptyState, StatusChip } from '../../../design-system';
 import { useFormats } from '../../../i18n/use-formats';
 import { QueueList } from '../../../navigation/staff/queue-list';
 import type { QueueRowContent } from '../../../navigation/staff/queue-row';
+import { QueueTabs } from '../../../navigation/staff/queue-tabs';
 import { StaffSplitScreen } from '../../../navigation/staff/staff-split-screen';
 import { useStableSelection } from '../../../navigation/staff/use-stable-selection';
 import { DeletionRequestDetail } from './deletion-request-screen';
@@ -57,7 +58,7 @@ export function DeletionQueueScreen(): ReactElement {
     <StaffSplitScreen
       section="deletionRequests"
       toolbar={
-        <SegmentedControl
+        <QueueTabs
           options={DELETION_STAGES.map((value) => ({ value, label: t(`stages.${value}`) }))}
           value={stage}
           onChange={(nextStage) => router.setParams({ stage: nextStage, selectedId: '' })}
